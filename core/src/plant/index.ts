@@ -1,0 +1,2 @@
+export * from './photoLimits';
+export * from './plantTraits';
