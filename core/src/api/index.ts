@@ -1,0 +1,2 @@
+export * from './apiError.schema';
+export * from './validationMessage';
