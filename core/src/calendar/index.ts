@@ -1,1 +1,4 @@
 export * from './calendar.schema';
+export * from './days';
+export * from './localTime';
+export * from './seasons';

@@ -10,7 +10,8 @@ export type CareAction = (typeof CARE_ACTIONS)[number];
 export const careEventSchema = baseRecordSchema.extend({
   plantId: recordIdSchema,
   type: z.enum(CARE_TYPES),
-  action: z.enum(CARE_ACTIONS),
+  /** `reassigned` marks the day on which the plant fell back to an already existing schedule. */
+  action: z.enum([...CARE_ACTIONS, 'reassigned']),
   occurredOn: daySchema,
   /** Identifies the occurrence: the done or skipped day before it, or null for the first. */
   previousCareOn: daySchema.nullable(),
