@@ -1,0 +1,48 @@
+import { transformPath, type Point } from './path';
+
+/** A template is a path drawn upright, with its base at (0, 0) and its tip at (0, -100). */
+export const TEMPLATE_LENGTH = 100;
+
+/** The placement of a template. `x` and `y` locate its base. */
+export interface Pose extends Point {
+  /** Direction at the base, in degrees clockwise from straight up. */
+  angle: number;
+  length: number;
+  /** Degrees that the axis turns clockwise between the base and the tip. */
+  bend?: number;
+  widthScale?: number;
+}
+
+function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Wraps the template's vertical axis onto a circular arc. */
+function bendPoint({ x, y }: Point, bend: number): Point {
+  if (bend === 0) return { x, y };
+  const radius = TEMPLATE_LENGTH / toRadians(bend);
+  const turn = -y / radius;
+  return { x: radius - (radius - x) * Math.cos(turn), y: -(radius - x) * Math.sin(turn) };
+}
+
+function placePoint(point: Point, pose: Pose): Point {
+  const { bend = 0, widthScale = 1 } = pose;
+  const { x, y } = bendPoint({ x: point.x * widthScale, y: point.y }, bend);
+  const scale = pose.length / TEMPLATE_LENGTH;
+  const sine = Math.sin(toRadians(pose.angle)) * scale;
+  const cosine = Math.cos(toRadians(pose.angle)) * scale;
+  return { x: pose.x + x * cosine - y * sine, y: pose.y + x * sine + y * cosine };
+}
+
+/** Returns one path that holds a copy of `template` at each pose. */
+export function placeTemplate(template: string, poses: Pose[]): string {
+  return poses.map(pose => transformPath(template, point => placePoint(point, pose))).join('');
+}
+
+/** Returns the position and direction of the axis at `fraction` (0 is the base, 1 the tip). */
+export function getAxisPoint(pose: Pose, fraction: number): Point & { angle: number } {
+  return {
+    ...placePoint({ x: 0, y: -TEMPLATE_LENGTH * fraction }, pose),
+    angle: pose.angle + (pose.bend ?? 0) * fraction,
+  };
+}
