@@ -1,0 +1,5 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { sm: 12, md: 16, card: 22, tile: 28, pill: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
