@@ -1,0 +1,15 @@
+import type { Logger } from 'pino';
+import type { DataSource } from 'typeorm';
+
+import type { Settings } from './settings';
+
+export interface ServerContext {
+  settings: Settings;
+  dataSource: DataSource;
+  logger: Logger;
+}
+
+/** Everything that an entry point builds and hands to `createApp`. */
+export interface AppDependencies extends ServerContext {
+  canIdentify: () => boolean;
+}

@@ -1,0 +1,35 @@
+import type { Request, Response } from 'express';
+import { type DestinationStream, type Logger, pino } from 'pino';
+import { pinoHttp } from 'pino-http';
+
+import type { Settings } from './settings';
+
+/** Omits an error's other properties, where TypeORM puts query parameters and body-parser the body. */
+function serializeError({ name, message, stack, code }: NodeJS.ErrnoException) {
+  return { name, message, code, stack };
+}
+
+export function createLogger(
+  level: Settings['LOG_LEVEL'],
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/** Logs one line per request, without headers, query string, body or client address. */
+export function createRequestLogger(logger: Logger) {
+  return pinoHttp({
+    logger,
+    wrapSerializers: false,
+    customLogLevel: (_request, response) => (response.statusCode === 500 ? 'error' : 'info'),
+    serializers: {
+      err: serializeError,
+      req: ({ id, method, originalUrl }: Request) => ({
+        id,
+        method,
+        path: originalUrl.split('?')[0],
+      }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
+    },
+  });
+}
