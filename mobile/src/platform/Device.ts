@@ -5,4 +5,7 @@ export interface Device {
   uses24HourClock(): boolean;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Sets the appearance of system UI shown for this app, such as the date picker. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+  hideSplashScreen(): void;
 }

@@ -1,0 +1,49 @@
+import type { RecordKind, RecordOf, TaggedRecord } from '@sunsill/core';
+
+import type { Database, SqlStatement } from '../platform/Database';
+import { decodeRow, encodeRow, RECORD_TABLES } from './recordTables';
+
+export const MAX_SQL_PARAMETERS = 999;
+
+export function createPlaceholders(count: number): string {
+  return Array(count).fill('?').join(', ');
+}
+
+/** Reads the records of `kind` selected by `clause`, the SQL that follows `FROM <table>`. */
+export async function readRecords<Kind extends RecordKind>(
+  database: Database,
+  kind: Kind,
+  clause = '',
+  parameters: string[] = [],
+): Promise<RecordOf<Kind>[]> {
+  const tableName = RECORD_TABLES[kind].name;
+  const rows = await database.query(`SELECT * FROM ${tableName} ${clause}`, parameters);
+  return rows.map(row => decodeRow(kind, row));
+}
+
+/** Reads the stored versions, tombstones included. References without one are omitted. */
+export async function readRecordsByReference(
+  database: Database,
+  references: { kind: RecordKind; id: string }[],
+): Promise<TaggedRecord[]> {
+  const found: TaggedRecord[] = [];
+  for (const kind of new Set(references.map(reference => reference.kind))) {
+    const ids = references.filter(reference => reference.kind === kind).map(({ id }) => id);
+    for (let offset = 0; offset < ids.length; offset += MAX_SQL_PARAMETERS) {
+      const chunk = ids.slice(offset, offset + MAX_SQL_PARAMETERS);
+      const clause = `WHERE id IN (${createPlaceholders(chunk.length)})`;
+      const records = await readRecords(database, kind, clause, chunk);
+      found.push(...records.map(record => ({ kind, record }) as TaggedRecord));
+    }
+  }
+  return found;
+}
+
+export function createWriteStatement(taggedRecord: TaggedRecord): SqlStatement {
+  const { name, columns } = RECORD_TABLES[taggedRecord.kind];
+  const placeholders = createPlaceholders(columns.length);
+  return {
+    sql: `INSERT OR REPLACE INTO ${name} (${columns.join(', ')}) VALUES (${placeholders})`,
+    parameters: encodeRow(taggedRecord),
+  };
+}

@@ -1,0 +1,16 @@
+export { selectTimeZone, selectToday } from './clock.slice';
+export { commitEdits } from './commitEdits';
+export { type AppStore, createAppStore } from './createAppStore';
+export { selectDeviceSettings } from './deviceSettings.slice';
+export { useAppDispatch, useAppSelector } from './hooks';
+export { addAppListener, appForegrounded } from './listeners';
+export { loadAppData, reloadRecords } from './loadAppData';
+export { selectIsMediaStored } from './media.slice';
+export { deleteMedia, storeMedia } from './media.thunks';
+export * from './records.selectors';
+export { recordsLoaded, recordsWritten } from './records.slice';
+export { rootReducer } from './rootReducer';
+export type { AppDispatch, AppThunk, RootState, ThunkContext } from './types';
+export { updateDeviceSettings } from './updateDeviceSettings';
+export { useDatabaseQuery } from './useDatabaseQuery';
+export { writeRecords } from './writeRecords';

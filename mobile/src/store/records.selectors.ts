@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  type BaseRecord,
+  DEFAULT_PREFERENCES,
+  type Group,
+  PREFERENCES_ID,
+  type Preferences,
+  type RecordKind,
+  type RecordOf,
+} from '@sunsill/core';
+
+import type { CachedKind } from './records.slice';
+import type { RootState } from './types';
+
+function listLiveRecords<Item extends BaseRecord>(recordsById: Record<string, Item>): Item[] {
+  return Object.values(recordsById).filter(record => record.deletedAt === null);
+}
+
+function createLiveRecordsSelector<Kind extends CachedKind>(kind: Kind) {
+  const selectRecordsById = (state: RootState) => state.records.byKind[kind];
+  return createSelector([selectRecordsById], listLiveRecords<RecordOf<Kind>>) as (
+    state: RootState,
+  ) => RecordOf<Kind>[];
+}
+
+function sortGroups(groups: Group[]): Group[] {
+  return [...groups].sort(
+    (left, right) => left.sortOrder - right.sortOrder || (left.id < right.id ? -1 : 1),
+  );
+}
+
+export const selectPlants = createLiveRecordsSelector('plant');
+export const selectMemberships = createLiveRecordsSelector('membership');
+export const selectSchedules = createLiveRecordsSelector('schedule');
+export const selectRooms = createSelector([createLiveRecordsSelector('room')], sortGroups);
+export const selectCollections = createSelector(
+  [createLiveRecordsSelector('collection')],
+  sortGroups,
+);
+
+/** Returns undefined for a record that is deleted or has not synced to this device yet. */
+export function selectRecord<Kind extends CachedKind>(
+  state: RootState,
+  kind: Kind,
+  id: string | null | undefined,
+): RecordOf<Kind> | undefined {
+  const recordsById: Record<string, RecordOf<Kind>> = state.records.byKind[kind];
+  const record = id ? recordsById[id] : undefined;
+  return record?.deletedAt === null ? record : undefined;
+}
+
+export function selectPreferences(state: RootState): Preferences {
+  return selectRecord(state, 'preferences', PREFERENCES_ID) ?? DEFAULT_PREFERENCES;
+}
+
+export function selectRevision(state: RootState, kind: RecordKind): number {
+  return state.records.revisions[kind] ?? 0;
+}
+
+export function selectIsLoaded(state: RootState): boolean {
+  return state.records.isLoaded;
+}

@@ -1,0 +1,46 @@
+import { listMediaFileNames, type TaggedRecord } from '@sunsill/core';
+
+import { readRecentCareEvents } from '../data/careEvents.repository';
+import { createWriteStatement } from '../data/records.repository';
+import type { SqlStatement } from '../platform/Database';
+import { deleteMedia } from './media.thunks';
+import { recordsWritten, type WriteSource } from './records.slice';
+import type { AppThunk } from './types';
+
+interface RecordWrite {
+  source: WriteSource;
+  records: TaggedRecord[];
+  /** The stored versions that `records` overwrite. */
+  replacedRecords: TaggedRecord[];
+  /** Run in the same transaction. */
+  extraStatements: SqlStatement[];
+}
+
+/** A synced plant can arrive after its care events, so it needs them read as well. */
+function listAffectedPlantIds({ source, records }: RecordWrite): string[] {
+  const plantIds = new Set<string>();
+  for (const { kind, record } of records) {
+    if (kind === 'careEvent') plantIds.add(record.plantId);
+    if (kind === 'plant' && source === 'remote') plantIds.add(record.id);
+  }
+  return [...plantIds];
+}
+
+function listReleasedMedia({ records, replacedRecords }: RecordWrite): string[] {
+  const referenced = new Set(records.flatMap(listMediaFileNames));
+  return replacedRecords.flatMap(listMediaFileNames).filter(name => !referenced.has(name));
+}
+
+/** Writes to the database, then to the store. The caller must hold `writeLock`. */
+export function writeRecords(write: RecordWrite): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const { source, records, extraStatements } = write;
+    await database.batch([...records.map(createWriteStatement), ...extraStatements]);
+
+    const plantIds = listAffectedPlantIds(write);
+    const recentCareEvents =
+      plantIds.length > 0 ? await readRecentCareEvents(database, plantIds) : {};
+    dispatch(recordsWritten({ source, records, recentCareEvents }));
+    await dispatch(deleteMedia(listReleasedMedia(write)));
+  };
+}
