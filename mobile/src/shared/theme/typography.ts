@@ -13,7 +13,11 @@ export const FONT_ASSETS = {
 };
 
 /** Each weight is its own family: Android ignores `fontWeight` on fonts loaded at run time. */
-function createTextStyle(fontFamily: keyof typeof FONT_ASSETS, fontSize: number, lineHeight: number) {
+function createTextStyle(
+  fontFamily: keyof typeof FONT_ASSETS,
+  fontSize: number,
+  lineHeight: number,
+) {
   return { fontFamily, fontSize, lineHeight };
 }
 

@@ -1,6 +1,7 @@
 import { ACCENTS, MAX_TINT_OPACITY, PALETTES } from '../palettes';
 
-const parseColor = hex => [1, 3, 5].map(offset => parseInt(hex.slice(offset, offset + 2), 16) / 255);
+const parseColor = hex =>
+  [1, 3, 5].map(offset => parseInt(hex.slice(offset, offset + 2), 16) / 255);
 
 function getLuminance(color) {
   const [red, green, blue] = color.map(value =>

@@ -1,0 +1,3 @@
+export { createOpenPlantAction } from './createOpenPlantAction';
+export type * from './routes';
+export { useAppNavigation } from './useAppNavigation';

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius } from '../../theme';
+import { BottomBar } from './BottomBar';
+import { LeafBackground } from './LeafBackground';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned below the content; holds a form's main action. */
+  footer?: ReactNode;
+  /** A `ScrollContent`, or a list whose container is styled with `useContentPadding`. */
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, children }: ScreenProps) {
+  return (
+    <View style={styles.screen}>
+      <LeafBackground />
+      {header}
+      <View style={styles.content}>{children}</View>
+      {footer ? <BottomBar>{footer}</BottomBar> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  // The content scrolls under the header's rounded corners.
+  content: { flex: 1, marginTop: -radius.tile },
+});
