@@ -1,0 +1,2 @@
+export { AccountScreen } from './pages/AccountScreen';
+export { SignInScreen } from './pages/SignInScreen';

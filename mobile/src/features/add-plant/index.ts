@@ -1,0 +1,4 @@
+export { AddPlantScreen } from './pages/AddPlantScreen';
+export { IdentifyResultsScreen } from './pages/IdentifyResultsScreen';
+export { PlantTypePickerScreen } from './pages/PlantTypePickerScreen';
+export { SpeciesSearchScreen } from './pages/SpeciesSearchScreen';

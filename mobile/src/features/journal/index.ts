@@ -1,0 +1,2 @@
+export { JournalEntryScreen } from './pages/JournalEntryScreen';
+export { JournalPhotosScreen } from './pages/JournalPhotosScreen';

@@ -1,0 +1,1 @@
+export { PlantFormScreen } from './pages/PlantFormScreen';

@@ -1,0 +1,1 @@
+export { PlantDetailScreen } from './pages/PlantDetailScreen';

@@ -1,0 +1,2 @@
+export { AboutScreen } from './pages/AboutScreen';
+export { SettingsScreen } from './pages/SettingsScreen';
