@@ -1,0 +1,17 @@
+import { isCameraDenied } from '../fakes/browserPhotoPicker';
+import { isOffline } from '../fakes/previewApiClient';
+import { ClockControl } from './ClockControl';
+import { Toggle } from './Toggle';
+
+export function ControlPanel() {
+  return (
+    <aside id="controls" aria-label="Preview controls" tabIndex={-1}>
+      <ClockControl />
+      <section aria-label="Phone">
+        <h2>Phone</h2>
+        <Toggle label="Airplane mode" observable={isOffline} />
+        <Toggle label="Deny camera access" observable={isCameraDenied} />
+      </section>
+    </aside>
+  );
+}
