@@ -2,6 +2,7 @@ export * from './account';
 export * from './api';
 export * from './calendar';
 export * from './care';
+export * from './catalog';
 export * from './identification';
 export * from './plant';
 export * from './records';
