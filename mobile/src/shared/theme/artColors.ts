@@ -15,10 +15,11 @@ export const plantTones = {
   sage: { base: '#82B398', shade: '#6CA186', detail: '#CFE5CF' },
   mint: { base: '#ADD0B3', shade: '#96C0A3', detail: '#E3F0DA' },
   burgundy: { base: '#93475C', shade: '#7B394E', detail: '#BC7484' },
+  plum: { base: '#9A5896', shade: '#82477F', detail: '#C48CBE' },
   red: { base: '#E2503F', shade: '#C73D35', detail: '#F58F77' },
   pink: { base: '#F2A3BE', shade: '#E381A6', detail: '#B53A72' },
   violet: { base: '#9670CF', shade: '#7B56B8', detail: '#C3A8EA' },
-  yellow: { base: '#F4C84F', shade: '#E0A93A', detail: '#E3DA7B' },
+  yellow: { base: '#F4C84F', shade: '#E0A93A', detail: '#DBD267' },
   white: { base: '#FFFFFA', shade: '#EBEDD8', detail: '#B4C49A' },
   bark: { base: '#96704C', shade: '#7A583B', detail: '#BC9870' },
 } satisfies Record<string, Tone>;

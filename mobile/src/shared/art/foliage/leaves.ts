@@ -28,10 +28,38 @@ export interface LeafShape {
 export function drawLeaves(shape: LeafShape, tone: Tone, poses: Pose[]): Layer[] {
   const { edge, veins, veinWidth = DEFAULT_VEIN_WIDTH, variegation } = shape;
   const layers = [
-    fillPath(placeTemplate(traceSymmetricOutline(edge), poses), tone.base),
+    drawFlatLeaves(edge, tone.base, poses),
     fillPath(placeTemplate(edge + MIDRIB_RETURN, poses), tone.shade),
   ];
   if (variegation) layers.push(fillPath(placeTemplate(variegation, poses), tone.detail));
   if (veins) layers.push(strokePath(placeTemplate(veins, poses), tone.detail, veinWidth));
   return layers;
+}
+
+/** Leaves of one tone at one depth. */
+export interface LeafGroup {
+  tone: Tone;
+  poses: Pose[];
+}
+
+/** Draws `groups` from back to front. */
+export function drawLeafGroups(shape: LeafShape, groups: LeafGroup[]): Layer[] {
+  return groups.flatMap(({ tone, poses }) => drawLeaves(shape, tone, poses));
+}
+
+/** Draws unshaded leaves or petals as a single layer. */
+export function drawFlatLeaves(edge: string, color: string, poses: Pose[]): Layer {
+  return fillPath(placeTemplate(traceSymmetricOutline(edge), poses), color);
+}
+
+/** Assigns `tones` to `poses` in rotation, so that neighboring leaves differ. */
+export function groupByTone(poses: Pose[], tones: Tone[]): LeafGroup[] {
+  return tones.map((tone, toneIndex) => ({
+    tone,
+    poses: poses.filter((_, poseIndex) => poseIndex % tones.length === toneIndex),
+  }));
+}
+
+export function getAllPoses(groups: LeafGroup[]): Pose[] {
+  return groups.flatMap(group => group.poses);
 }

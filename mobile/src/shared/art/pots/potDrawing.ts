@@ -23,13 +23,17 @@ interface PotDesign {
   front?: Layer[];
 }
 
+export function drawOpening(tone: Tone): Layer[] {
+  return [
+    fillPath(traceEllipse({ x: 0, y: 0 }, RIM_RADIUS_X, RIM_RADIUS_Y), tone.base),
+    fillPath(traceEllipse({ x: 0, y: 0.8 }, RIM_RADIUS_X - 3, RIM_RADIUS_Y - 1), artColors.soil),
+  ];
+}
+
 export function drawPot(design: PotDesign): PotDrawing {
   const { profile, tone, back = [], decoration = [], front = [] } = design;
   return {
-    opening: [
-      fillPath(traceEllipse({ x: 0, y: 0 }, RIM_RADIUS_X, RIM_RADIUS_Y), tone.base),
-      fillPath(traceEllipse({ x: 0, y: 0.8 }, RIM_RADIUS_X - 3, RIM_RADIUS_Y - 1), artColors.soil),
-    ],
+    opening: drawOpening(tone),
     body: [
       ...back,
       fillPath(traceRegion(profile), tone.base),

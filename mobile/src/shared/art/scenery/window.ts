@@ -38,7 +38,9 @@ const STARS = [
   { x: 190, y: 140, angle: 0, length: 3 },
 ];
 const PLANTS: { illustrationId: IllustrationId; potId: PotId; x: number; scale: number }[] = [
-  { illustrationId: 'monstera', potId: 'terracotta', x: 84, scale: 0.74 },
+  { illustrationId: 'monstera', potId: 'terracotta', x: 82, scale: 0.76 },
+  { illustrationId: 'cactus', potId: 'face', x: 174, scale: 0.44 },
+  { illustrationId: 'pothos', potId: 'glazed', x: 250, scale: 0.56 },
 ];
 
 function drawSky(variant: WindowVariant): Layer[] {
