@@ -1,0 +1,5 @@
+/** A rejection handler that turns a missing file or directory into `undefined`. */
+export function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+  return undefined;
+}
