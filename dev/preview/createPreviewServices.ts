@@ -8,6 +8,7 @@ import { browserImageResizer } from './fakes/browserImageResizer';
 import { browserPhotoPicker } from './fakes/browserPhotoPicker';
 import { fakeClock } from './fakes/fakeClock';
 import { createPreviewApiClient } from './fakes/previewApiClient';
+import { previewReminderScheduler } from './reminders/previewReminderScheduler';
 
 export async function createPreviewServices(): Promise<Services> {
   return {
@@ -24,5 +25,6 @@ export async function createPreviewServices(): Promise<Services> {
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
     photoPicker: browserPhotoPicker,
+    reminderScheduler: previewReminderScheduler,
   };
 }

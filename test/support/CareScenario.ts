@@ -24,8 +24,10 @@ import {
   type TaggedRecord,
 } from '@sunsill/core';
 
+import { putPlant } from './editBuilders';
+
 /** Returns a deterministic UUID for `name`. */
-export function getTestId(name: string): string {
+function getTestId(name: string): string {
   return createNameBasedUuid(name, NIL_UUID);
 }
 
@@ -42,29 +44,7 @@ export function buildScheduleDraft(fields: Partial<ScheduleDraft> = {}): Schedul
 }
 
 export function buildPlantEdit(nickname: string, addedOn: Day): RecordEdit {
-  return putRecord('plant', getTestId(nickname), {
-    nickname,
-    speciesId: null,
-    scientificName: null,
-    commonName: null,
-    isPhotoMatch: false,
-    toxicLookalikeId: null,
-    overriddenFields: [],
-    plantType: 'other',
-    light: 'medium',
-    watering: 'medium',
-    petSafe: 'unknown',
-    roomId: null,
-    origin: 'unknown',
-    acquiredOn: null,
-    illustrationId: 'monstera',
-    potId: 'terracotta',
-    displayMode: 'illustration',
-    photoFileName: null,
-    cutoutFileName: null,
-    addedOn,
-    createdAt: Date.parse(addedOn),
-  });
+  return { ...putPlant({ nickname, addedOn }), id: getTestId(nickname) };
 }
 
 /** In-memory records and a settable `today`, for driving the care engine as the app does. */

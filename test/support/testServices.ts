@@ -4,6 +4,7 @@ import { createApiClient } from '@sunsill/mobile/src/api/client';
 import { commitEdits, createAppStore, loadAppData } from '@sunsill/mobile/src/store';
 
 import { createFakeClock } from '../fakes/fakeClock';
+import { InMemoryReminderScheduler } from '../fakes/InMemoryReminderScheduler';
 import { openNodeDatabase } from '../fakes/nodeDatabase';
 import { createNodeFileStore, createNodeImageResizer } from '../fakes/nodeFiles';
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -45,6 +46,7 @@ export function createTestServices(
     imageResizer: createNodeImageResizer(documentsDirectory),
     keyValueStore: createMemoryKeyValueStore(),
     photoPicker: { pickPhoto: async () => ({ status: 'canceled' }) },
+    reminderScheduler: new InMemoryReminderScheduler(),
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { isCameraDenied } from '../fakes/browserPhotoPicker';
 import { isOffline } from '../fakes/previewApiClient';
+import { ReminderTray } from '../reminders/ReminderTray';
 import { ClockControl } from './ClockControl';
 import { Toggle } from './Toggle';
 
@@ -12,6 +13,7 @@ export function ControlPanel() {
         <Toggle label="Airplane mode" observable={isOffline} />
         <Toggle label="Deny camera access" observable={isCameraDenied} />
       </section>
+      <ReminderTray />
     </aside>
   );
 }

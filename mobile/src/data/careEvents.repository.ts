@@ -1,9 +1,18 @@
-import type { CareEvent } from '@sunsill/core';
+import {
+  type CareCompletion,
+  type CareEntry,
+  type CareEvent,
+  listCareHistory,
+} from '@sunsill/core';
 
 import type { Database } from '../platform/Database';
-import { createPlaceholders, MAX_SQL_PARAMETERS } from './records.repository';
+import { createPlaceholders, MAX_SQL_PARAMETERS, readRecords } from './records.repository';
 
-/** Reads, by plant id, the events on or after the latest care day of each care type. */
+/**
+ * Reads, by plant id, the events on or after the latest care day of each care type. Reads all
+ * plants if `plantIds` is empty. CROSS JOIN fixes the join order, so that each plant and type
+ * costs two index seeks however long its history is.
+ */
 export async function readRecentCareEvents(
   database: Database,
   plantIds: string[] = [],
@@ -28,4 +37,20 @@ export async function readRecentCareEvents(
   const eventsByPlant = Object.fromEntries<CareEvent[]>(plantIds.map(plantId => [plantId, []]));
   for (const event of events) (eventsByPlant[event.plantId] ??= []).push(event);
   return eventsByPlant;
+}
+
+/** Reads a plant's done and skipped care, one entry per type and day, newest first. */
+export async function readCareHistory(
+  database: Database,
+  plantId: string,
+): Promise<CareCompletion[]> {
+  return listCareHistory(await readRecords(database, 'careEvent', 'WHERE plantId = ?', [plantId]));
+}
+
+export function readSameDayCareEvents(
+  database: Database,
+  { plantId, type, occurredOn }: CareEntry,
+): Promise<CareEvent[]> {
+  const clause = 'WHERE plantId = ? AND type = ? AND occurredOn = ?';
+  return readRecords(database, 'careEvent', clause, [plantId, type, occurredOn]);
 }

@@ -9,6 +9,7 @@ import type { FileStore } from './FileStore';
 import type { ImageResizer } from './ImageResizer';
 import type { KeyValueStore } from './KeyValueStore';
 import type { PhotoPicker } from './PhotoPicker';
+import type { ReminderScheduler } from './ReminderScheduler';
 
 /** Every dependency that an entry point injects into the app. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   imageResizer: ImageResizer;
   keyValueStore: KeyValueStore;
   photoPicker: PhotoPicker;
+  reminderScheduler: ReminderScheduler;
 }

@@ -12,6 +12,7 @@ import {
 import { JournalEntryScreen, JournalPhotosScreen } from '../../features/journal';
 import { OnboardingScreen } from '../../features/onboarding';
 import { PlantFormScreen } from '../../features/plant-form';
+import { useOpenedReminderNavigation } from '../../features/reminders';
 import { ScheduleFormScreen } from '../../features/schedules';
 import type { RootRoutes } from '../../shared/navigation';
 import { PALETTES, type ThemeName, useThemeName } from '../../shared/theme';
@@ -25,6 +26,11 @@ function createNavigationTheme(themeName: ThemeName) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: PALETTES[themeName].page } };
 }
 
+function TabsScreen() {
+  useOpenedReminderNavigation();
+  return <TabNavigator />;
+}
+
 /** No screen uses a native modal presentation: on iOS it would cover sheets and dialogs. */
 export function RootNavigator() {
   const themeName = useThemeName();
@@ -36,7 +42,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasCompletedOnboarding ? (
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" component={TabsScreen} />
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
