@@ -1,0 +1,1 @@
+export { requestCutout } from './cutouts.thunks';
