@@ -1,8 +1,13 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
+import { createAccountRouter } from '../account/account.routes';
+import { createDeletionPageRouter } from '../account/deletionPage.routes';
+import { createAuthRouter } from '../auth/auth.routes';
 import { createHealthRouter } from '../health/health.routes';
 import { handleError, rejectUnknownRoute } from '../http/errorHandler';
+import { createMediaRouter } from '../media/media.routes';
+import { createSyncRouter } from '../sync/sync.routes';
 import type { AppDependencies } from './dependencies';
 import { createRequestLogger } from './logger';
 
@@ -16,6 +21,11 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
 
   app.use(createHealthRouter(dependencies));
+  app.use(createAuthRouter(dependencies));
+  app.use(createAccountRouter(dependencies));
+  app.use(createDeletionPageRouter(dependencies));
+  app.use(createSyncRouter(dependencies));
+  app.use(createMediaRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

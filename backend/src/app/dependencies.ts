@@ -1,6 +1,9 @@
 import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 
+import type { IdentityProviders } from '../auth/providers/providerSettings';
+import type { Mailer } from '../mail/mailer';
+import type { MediaStore } from '../media/mediaStore';
 import type { Settings } from './settings';
 
 export interface ServerContext {
@@ -10,6 +13,8 @@ export interface ServerContext {
 }
 
 /** Everything that an entry point builds and hands to `createApp`. */
-export interface AppDependencies extends ServerContext {
+export interface AppDependencies extends ServerContext, IdentityProviders {
+  mailer: Mailer;
+  mediaStore: MediaStore;
   canIdentify: () => boolean;
 }

@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import { type DestinationStream, type Logger, pino } from 'pino';
 import { pinoHttp } from 'pino-http';
 
+import type { ApiError } from '../http/apiError';
 import type { Settings } from './settings';
 
 /** Omits an error's other properties, where TypeORM puts query parameters and body-parser the body. */
@@ -32,4 +33,12 @@ export function createRequestLogger(logger: Logger) {
       res: ({ statusCode }: Response) => ({ statusCode }),
     },
   });
+}
+
+/** Adds the cause of `error` to the request's log line or, lacking one, its code and message. */
+export function logRequestError(
+  response: Response,
+  { cause, code, message, name }: ApiError,
+): void {
+  response.err = (cause ?? { code, message, name }) as Error;
 }

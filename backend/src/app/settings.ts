@@ -2,11 +2,6 @@ import { z } from 'zod';
 
 const countSchema = z.coerce.number().int().positive();
 
-const listSchema = z
-  .string()
-  .transform(text => text.split(/[\s,]+/).filter(Boolean))
-  .default([]);
-
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const settingsSchema = z.object({
@@ -32,7 +27,6 @@ const settingsSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
-  GOOGLE_CLIENT_IDS: listSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

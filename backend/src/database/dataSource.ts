@@ -1,9 +1,30 @@
 import pg from 'pg';
 import { DataSource } from 'typeorm';
 
+import { AccountEntity, IdentityEntity } from '../account/account.entity';
 import type { Settings } from '../app/settings';
+import {
+  EmailChallengeEntity,
+  NonceEntity,
+  SessionEntity,
+  UsedIdentityTokenEntity,
+} from '../auth/auth.entity';
+import { MediaFileEntity } from '../media/media.entity';
 import { RateLimitEntity } from '../rate-limit/rateLimit.entity';
+import { RecordEntity } from '../sync/record.entity';
 import { CreateTables1799366400000 } from './migrations/1799366400000-CreateTables';
+
+const ENTITIES = [
+  AccountEntity,
+  EmailChallengeEntity,
+  IdentityEntity,
+  MediaFileEntity,
+  NonceEntity,
+  RateLimitEntity,
+  RecordEntity,
+  SessionEntity,
+  UsedIdentityTokenEntity,
+];
 
 const MIGRATION_LOCK_ID = 1;
 
@@ -35,7 +56,7 @@ export async function openDatabase(
     parseInt8: true,
     installExtensions: false,
     extra: { keepAlive: true, idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS },
-    entities: [RateLimitEntity],
+    entities: ENTITIES,
     migrations: [CreateTables1799366400000],
   }).initialize();
 

@@ -1,10 +1,11 @@
 import { API_ERROR_STATUSES, type ApiErrorBody } from '@sunsill/core';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 
+import { logRequestError } from '../app/logger';
 import { ApiError } from './apiError';
 
 /** Express and its middleware mark a client's fault, such as a malformed path, with `status`. */
-function convertToApiError(error: Error & { status?: number }): ApiError {
+export function convertToApiError(error: Error & { status?: number }): ApiError {
   if (error instanceof ApiError) return error;
   if (error.status === 404) return new ApiError('not_found', 'The resource does not exist.');
   if (error.status !== undefined && error.status < 500) {
@@ -24,8 +25,7 @@ export const handleError: ErrorRequestHandler = (error, _request, response, next
 
   const apiError = convertToApiError(error);
   const { code, message, retryAfterSeconds } = apiError;
-  // The request logger reads `response.err`.
-  if (apiError.cause) response.err = apiError.cause as Error;
+  logRequestError(response, apiError);
   if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
 
   const body: ApiErrorBody = { error: { code, message } };

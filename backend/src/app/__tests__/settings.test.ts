@@ -1,0 +1,37 @@
+import { parseSettings } from '../settings';
+
+const environment = {
+  DATABASE_URL: 'postgres://sunsill:password@db.example/sunsill',
+  SECRET_KEY: 'k'.repeat(32),
+  MODEL_DIRECTORY: 'models',
+  REFERENCE_PHOTO_DIRECTORY: 'reference-photos',
+  MEDIA_DIRECTORY: 'media',
+  SMTP_URL: 'smtps://mail.example',
+  MAIL_FROM: 'hello@sunsill.example',
+};
+
+describe('parseSettings', () => {
+  it.each(Object.keys(environment))('has no default for %s', name => {
+    expect(() => parseSettings({ ...environment, [name]: undefined })).toThrow(`${name} (Not set)`);
+  });
+
+  it.each([
+    ['SECRET_KEY', 'too-short'],
+    ['DATABASE_URL', 'mysql://user:password@db.example'],
+    ['PORT', '70000'],
+    ['IDENTIFY_PER_MINUTE', 'ten'],
+    ['TRUSTED_PROXY_COUNT', 'true'],
+  ])('names an invalid %s without printing its value', (name, value) => {
+    const parse = () => parseSettings({ ...environment, [name]: value });
+
+    expect(parse).toThrow(name);
+    expect(parse).not.toThrow(value);
+  });
+
+  it.each([
+    [' 8080\n', 8080],
+    ['', 3000],
+  ])('reads PORT=%j as %i', (PORT, expected) => {
+    expect(parseSettings({ ...environment, PORT }).PORT).toBe(expected);
+  });
+});

@@ -1,0 +1,29 @@
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { MediaStore } from './mediaStore';
+
+/** Stores each file as `<rootDirectory>/<accountId>/<fileName>`. Callers validate `fileName`. */
+export function createDiskMediaStore(rootDirectory: string): MediaStore {
+  const resolvePath = (...segments: string[]) => path.join(rootDirectory, ...segments);
+
+  return {
+    async writeFile(accountId, fileName, bytes) {
+      const filePath = resolvePath(accountId, fileName);
+      const temporaryPath = `${filePath}.partial`;
+      await mkdir(resolvePath(accountId), { recursive: true, mode: 0o700 });
+      await writeFile(temporaryPath, bytes, { flush: true });
+      await rename(temporaryPath, filePath);
+    },
+
+    readFile: (accountId, fileName) =>
+      readFile(resolvePath(accountId, fileName)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
+
+    deleteFile: (accountId, fileName) => rm(resolvePath(accountId, fileName), { force: true }),
+
+    deleteAccountFiles: accountId => rm(resolvePath(accountId), { recursive: true, force: true }),
+  };
+}

@@ -1,0 +1,53 @@
+import type { TaggedRecord } from '@sunsill/core';
+import type { EntityManager } from 'typeorm';
+
+/** Returns the stored version of each of `records` that has one. */
+export function readStoredVersions(
+  manager: EntityManager,
+  accountId: string,
+  records: TaggedRecord[],
+): Promise<TaggedRecord[]> {
+  return manager.query(
+    `SELECT kind, record FROM unnest($2::uuid[], $3::text[]) AS requested (id, kind)
+     JOIN records USING (id, kind) WHERE account_id = $1`,
+    [accountId, records.map(({ record }) => record.id), records.map(({ kind }) => kind)],
+  );
+}
+
+/** Upserts `records` in one statement, numbering their revisions from `baseRevision + 1`. */
+export async function writeRecords(
+  manager: EntityManager,
+  accountId: string,
+  records: TaggedRecord[],
+  baseRevision: number,
+): Promise<void> {
+  await manager.query(
+    `INSERT INTO records (account_id, id, kind, record, revision)
+     SELECT $1, id, kind, record, $2 + ordinality
+     FROM ROWS FROM (unnest($3::uuid[]), unnest($4::text[]), json_array_elements($5))
+       WITH ORDINALITY AS incoming (id, kind, record, ordinality)
+     ON CONFLICT (account_id, id, kind)
+       DO UPDATE SET record = excluded.record, revision = excluded.revision`,
+    [
+      accountId,
+      baseRevision,
+      records.map(({ record }) => record.id),
+      records.map(({ kind }) => kind),
+      JSON.stringify(records.map(({ record }) => record)),
+    ],
+  );
+}
+
+/** Returns up to `limit` records with a revision in (`after`, `through`], in ascending order. */
+export function readRevisionRange(
+  manager: EntityManager,
+  accountId: string,
+  { after, through, limit }: { after: number; through: number; limit: number },
+): Promise<(TaggedRecord & { revision: number })[]> {
+  return manager.query(
+    `SELECT kind, record, revision FROM records
+     WHERE account_id = $1 AND revision > $2 AND revision <= $3
+     ORDER BY revision LIMIT $4`,
+    [accountId, after, through, limit],
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  parseSyncRecord,
+  SYNC_PAGE_MAX_RECORDS,
+  type SyncRequest,
+  type SyncResponse,
+  type TaggedRecord,
+} from '@sunsill/core';
+import type { DataSource } from 'typeorm';
+
+import type { AccountRow } from '../account/account.entity';
+import { readAccount, runWithAccountLock } from '../account/accountLock';
+import type { AppDependencies, ServerContext } from '../app/dependencies';
+import { ApiError } from '../http/apiError';
+import { purgeReleasedMedia } from '../media/mediaCleanup';
+import { createEmptyPushResult, pushRecords, type PushResult } from './push.service';
+import { readRevisionRange } from './record.repository';
+
+/** A cursor ahead of the account means that the database was restored from an older backup. */
+function checkCursor(account: AccountRow, lastSyncAt: number): void {
+  if (lastSyncAt <= account.revision) return;
+  throw new ApiError(
+    'sync_cursor_invalid',
+    'lastSyncAt is ahead of the account. Reset it to 0 and send every record again.',
+  );
+}
+
+async function pushChanges(
+  { dataSource, settings }: ServerContext,
+  accountId: string,
+  lastSyncAt: number,
+  records: TaggedRecord[],
+): Promise<PushResult> {
+  if (records.length === 0) {
+    const account = await readAccount(dataSource.manager, accountId);
+    checkCursor(account, lastSyncAt);
+    return createEmptyPushResult(account);
+  }
+  return runWithAccountLock(dataSource, accountId, (manager, account) => {
+    checkCursor(account, lastSyncAt);
+    return pushRecords(manager, account, records, settings.RECORD_QUOTA);
+  });
+}
+
+/**
+ * Reads the next page of what was committed before `push`. After the last page the cursor moves
+ * past the pushed records, which the client already has.
+ */
+async function pullChanges(
+  { manager }: DataSource,
+  accountId: string,
+  lastSyncAt: number,
+  push: PushResult,
+): Promise<Omit<SyncResponse, 'rejected'>> {
+  const range = { after: lastSyncAt, through: push.previousRevision, limit: SYNC_PAGE_MAX_RECORDS };
+  const rows =
+    range.after < range.through ? await readRevisionRange(manager, accountId, range) : [];
+  const pageEnd = rows[SYNC_PAGE_MAX_RECORDS - 1]?.revision ?? range.through;
+  const hasMore = pageEnd < range.through;
+  return {
+    lastSyncAt: hasMore ? pageEnd : push.revision,
+    hasMore,
+    records: rows.map(({ kind, record }) => ({ kind, record })),
+  };
+}
+
+export async function syncAccount(
+  dependencies: AppDependencies,
+  accountId: string,
+  { lastSyncAt, records }: SyncRequest,
+): Promise<SyncResponse> {
+  const results = records.map(parseSyncRecord);
+  const validRecords = results.filter(result => result.isValid).map(result => result.taggedRecord);
+  const rejections = results.filter(result => !result.isValid).map(result => result.rejection);
+
+  const push = await pushChanges(dependencies, accountId, lastSyncAt, validRecords);
+  if (push.hasReleasedMedia) await purgeReleasedMedia(dependencies, accountId);
+  const page = await pullChanges(dependencies.dataSource, accountId, lastSyncAt, push);
+  return { ...page, rejected: [...rejections, ...push.rejected] };
+}
