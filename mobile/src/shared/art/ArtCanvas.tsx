@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Layer } from './geometry/layer';
@@ -10,26 +11,36 @@ interface ArtCanvasProps {
   height: number;
 }
 
-/** Drawings are decorative and hidden from screen readers: the enclosing control has the label. */
-export function ArtCanvas({ layers, viewBox, width, height }: ArtCanvasProps) {
+function renderLayer({ path, color, strokeWidth, opacity }: Layer, index: number) {
+  if (strokeWidth === undefined) {
+    return <Path key={index} d={path} fill={color} fillOpacity={opacity} />;
+  }
   return (
-    <Svg width={width} height={height} viewBox={viewBox} aria-hidden>
-      {layers.map(({ path, color, strokeWidth, opacity }, index) =>
-        strokeWidth === undefined ? (
-          <Path key={index} d={path} fill={color} fillOpacity={opacity} />
-        ) : (
-          <Path
-            key={index}
-            d={path}
-            fill="none"
-            stroke={color}
-            strokeOpacity={opacity}
-            strokeWidth={strokeWidth}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ),
-      )}
-    </Svg>
+    <Path
+      key={index}
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
 }
+
+/** Drawings are decorative: the enclosing control has the accessible name and receives touches. */
+export function ArtCanvas({ layers, viewBox, width, height }: ArtCanvasProps) {
+  return (
+    <View aria-hidden style={styles.canvas}>
+      {/* react-native-svg truncates its layout size, which would crop a fractional drawing. */}
+      <Svg width={Math.floor(width)} height={Math.floor(height)} viewBox={viewBox}>
+        {layers.map(renderLayer)}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { pointerEvents: 'none' },
+});

@@ -21,7 +21,7 @@ export function getPottedPlantLayers(illustrationId: string, potId: string): Lay
   const knownIllustrationId =
     ILLUSTRATION_IDS.find(id => id === illustrationId) ?? DEFAULT_ILLUSTRATION_ID;
   const knownPotId = POT_IDS.find(id => id === potId) ?? DEFAULT_POT_ID;
-  const plant = getCachedDrawing(plantCache, ILLUSTRATIONS[knownIllustrationId].draw);
+  const plant = getCachedDrawing(plantCache, ILLUSTRATIONS[knownIllustrationId]);
   const pot = getCachedDrawing(potCache, POTS[knownPotId]);
   return [...pot.opening, ...plant.back, ...pot.body, ...(plant.front ?? [])];
 }

@@ -7,26 +7,28 @@ export interface Tone {
 
 // Drawings use mid-range colors that are visible in both themes, so they need no theme context.
 export const plantTones = {
-  pine: { base: '#2F6E4E', shade: '#265D43', detail: '#56966C' },
-  forest: { base: '#41895A', shade: '#34774F', detail: '#7FB981' },
-  grass: { base: '#66A862', shade: '#529656', detail: '#ADD592' },
+  pine: { base: '#317352', shade: '#296447', detail: '#5A9B70' },
+  forest: { base: '#46905D', shade: '#3A7F53', detail: '#7FB981' },
+  grass: { base: '#6BAD64', shade: '#589C59', detail: '#ADD592' },
   lime: { base: '#9BC765', shade: '#82B558', detail: '#D6E8A4' },
   teal: { base: '#56917C', shade: '#467E6B', detail: '#9CC7AF' },
   sage: { base: '#82B398', shade: '#6CA186', detail: '#CFE5CF' },
   mint: { base: '#ADD0B3', shade: '#96C0A3', detail: '#E3F0DA' },
   burgundy: { base: '#93475C', shade: '#7B394E', detail: '#BC7484' },
-  plum: { base: '#9A5896', shade: '#82477F', detail: '#C48CBE' },
+  plum: { base: '#96528C', shade: '#7D4177', detail: '#DCC3DD' },
   red: { base: '#E2503F', shade: '#C73D35', detail: '#F58F77' },
+  coral: { base: '#F08868', shade: '#DF6E55', detail: '#E9A5A2' },
+  orange: { base: '#F5993A', shade: '#E67E2A', detail: '#FAC27C' },
   pink: { base: '#F2A3BE', shade: '#E381A6', detail: '#B53A72' },
   violet: { base: '#9670CF', shade: '#7B56B8', detail: '#C3A8EA' },
   yellow: { base: '#F4C84F', shade: '#E0A93A', detail: '#DBD267' },
-  white: { base: '#FFFFFA', shade: '#EBEDD8', detail: '#B4C49A' },
+  white: { base: '#FFFFFA', shade: '#EBEDD8', detail: '#9FB584' },
   bark: { base: '#96704C', shade: '#7A583B', detail: '#BC9870' },
 } satisfies Record<string, Tone>;
 
 export const potTones = {
   terracotta: { base: '#D47A4C', shade: '#B45E38', detail: '#E79A6C' },
-  chalk: { base: '#E6DCCB', shade: '#C6B69E', detail: '#F3ECDF' },
+  chalk: { base: '#DED5C6', shade: '#BAAB94', detail: '#EBE4D8' },
   straw: { base: '#D9B173', shade: '#AE8148', detail: '#EDD09A' },
   ocean: { base: '#3A7F9B', shade: '#2D6680', detail: '#8CC5CE' },
   sand: { base: '#C99A70', shade: '#8C6647', detail: '#DDB690' },
@@ -51,6 +53,7 @@ export const logoColors = {
   window: '#FBCB63',
   sun: '#DD6330',
   sill: '#A9502A',
+  sprout: '#265D43',
 };
 
 export const windowColors = {

@@ -68,3 +68,14 @@ export function arrangeAlongStems(stems: Pose[], layout: StemLayout): Pose[] {
     return [...sideLeaves, { ...getAxisPoint(stem, 1), length: lastLength }];
   });
 }
+
+/** Splits each leaf into `count` segments that radiate up to `spread` degrees from its axis. */
+export function arrangePalmately(leaves: Pose[], count: number, spread: number): Pose[] {
+  return leaves.flatMap(leaf =>
+    createRange(-1, 1, count).map(offset => ({
+      ...leaf,
+      angle: leaf.angle + offset * spread,
+      length: leaf.length * (1 - 0.2 * offset ** 2),
+    })),
+  );
+}

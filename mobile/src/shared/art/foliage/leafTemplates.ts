@@ -2,7 +2,7 @@ import { addReflection, formatPoint, traceSpline } from '../geometry/path';
 import { TEMPLATE_LENGTH } from '../geometry/pose';
 import { createRange } from '../geometry/sequences';
 
-export const HEART_EDGE = 'M0 0C10 16 42 12 43 -22C44 -56 14 -76 0 -100';
+export const HEART_EDGE = 'M0 -4C8 20 44 14 44 -22C44 -58 12 -74 0 -100';
 export const OVAL_EDGE = 'M0 0C18 -4 29 -22 29 -44C29 -70 12 -86 0 -100';
 export const LANCE_EDGE = 'M0 0C10 -10 19 -26 19 -44C19 -66 7 -84 0 -100';
 export const NEEDLE_EDGE = 'M0 0C14 -25 12 -65 0 -100';

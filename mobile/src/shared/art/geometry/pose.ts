@@ -17,32 +17,35 @@ function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
-/** Wraps the template's vertical axis onto a circular arc. */
-function bendPoint({ x, y }: Point, bend: number): Point {
-  if (bend === 0) return { x, y };
-  const radius = TEMPLATE_LENGTH / toRadians(bend);
+/** Wraps the template's vertical axis onto a circular arc of `radius`. */
+function bendPoint({ x, y }: Point, radius: number): Point {
   const turn = -y / radius;
   return { x: radius - (radius - x) * Math.cos(turn), y: -(radius - x) * Math.sin(turn) };
 }
 
-function placePoint(point: Point, pose: Pose): Point {
+/** Returns the function that maps a template's points to their position at `pose`. */
+function createPoseTransform(pose: Pose): (point: Point) => Point {
   const { bend = 0, widthScale = 1 } = pose;
-  const { x, y } = bendPoint({ x: point.x * widthScale, y: point.y }, bend);
+  const bendRadius = TEMPLATE_LENGTH / toRadians(bend);
   const scale = pose.length / TEMPLATE_LENGTH;
   const sine = Math.sin(toRadians(pose.angle)) * scale;
   const cosine = Math.cos(toRadians(pose.angle)) * scale;
-  return { x: pose.x + x * cosine - y * sine, y: pose.y + x * sine + y * cosine };
+  return point => {
+    const widened = { x: point.x * widthScale, y: point.y };
+    const { x, y } = bend === 0 ? widened : bendPoint(widened, bendRadius);
+    return { x: pose.x + x * cosine - y * sine, y: pose.y + x * sine + y * cosine };
+  };
 }
 
 /** Returns one path that holds a copy of `template` at each pose. */
 export function placeTemplate(template: string, poses: Pose[]): string {
-  return poses.map(pose => transformPath(template, point => placePoint(point, pose))).join('');
+  return poses.map(pose => transformPath(template, createPoseTransform(pose))).join('');
 }
 
 /** Returns the position and direction of the axis at `fraction` (0 is the base, 1 the tip). */
 export function getAxisPoint(pose: Pose, fraction: number): Point & { angle: number } {
   return {
-    ...placePoint({ x: 0, y: -TEMPLATE_LENGTH * fraction }, pose),
+    ...createPoseTransform(pose)({ x: 0, y: -TEMPLATE_LENGTH * fraction }),
     angle: pose.angle + (pose.bend ?? 0) * fraction,
   };
 }

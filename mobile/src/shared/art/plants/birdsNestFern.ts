@@ -5,7 +5,7 @@ import { drawLeafGroups } from '../foliage/leaves';
 import type { PlantDrawing } from './plantDrawing';
 
 /** Alternating widths give the frond its rippled edge. */
-const HALF_WIDTHS = [2, 4, 5, 8.5, 8.5, 12.5, 11.5, 15, 13, 15.5, 12, 13, 8.5, 7, 0];
+const HALF_WIDTHS = [2, 3, 3.5, 6, 5.8, 9, 8, 11.2, 9.4, 12, 9.2, 10.4, 6.6, 5.8, 0];
 
 export function drawBirdsNestFern(): PlantDrawing {
   const frond = { edge: traceEdge(HALF_WIDTHS), veins: traceMidrib(80), veinWidth: 1.2 };
@@ -14,7 +14,7 @@ export function drawBirdsNestFern(): PlantDrawing {
     back: drawLeafGroups(frond, [
       {
         tone: { ...plantTones.forest, detail },
-        poses: arrangeFan({ count: 5, spread: 44, lengths: [134, 90], bend: 44, baseWidth: 20 }),
+        poses: arrangeFan({ count: 5, spread: 44, lengths: [138, 90], bend: 56, baseWidth: 20 }),
       },
       {
         tone: { ...plantTones.grass, detail },

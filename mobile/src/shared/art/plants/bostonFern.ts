@@ -4,8 +4,8 @@ import { drawFronds, type FrondShape } from '../foliage/fronds';
 import type { PlantDrawing } from './plantDrawing';
 
 const FROND: FrondShape = {
-  leafletEdge: 'M0 0C30 -10 22 -80 0 -100',
-  layout: { nodeCount: 15, start: 0.18, angles: [84, 62], lengths: [9, 14, 4.5] },
+  leafletEdge: 'M0 0C38 -10 26 -80 0 -100',
+  layout: { nodeCount: 13, start: 0.26, angles: [84, 62], lengths: [9, 14, 4.5] },
   stemWidth: 1.1,
 };
 const HANGING_FRONDS = [
@@ -18,7 +18,7 @@ export function drawBostonFern(): PlantDrawing {
     back: drawFronds(FROND, [
       {
         tone: plantTones.pine,
-        poses: arrangeFan({ count: 6, spread: 34, lengths: [134, 94], bend: 84, baseWidth: 20 }),
+        poses: arrangeFan({ count: 6, spread: 34, lengths: [142, 88], bend: 84, baseWidth: 20 }),
       },
       {
         tone: plantTones.forest,

@@ -1,8 +1,7 @@
 import { plantTones } from '../../theme/artColors';
+import { arrangePalmately } from '../foliage/arrangements';
 import { drawLeafGroups, getAllPoses, type LeafGroup } from '../foliage/leaves';
 import { drawStalks } from '../foliage/stems';
-import type { Pose } from '../geometry/pose';
-import { createRange } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';
 
 const SEGMENT_EDGE = 'M0 0C4 -20 8 -42 10 -60C8 -74 4 -88 0 -100';
@@ -19,16 +18,11 @@ const FANS: LeafGroup[] = [
   { tone: plantTones.grass, poses: [{ x: -10, y: -36, angle: -12, length: 40 }] },
 ];
 
-function arrangeSegments(fan: Pose): Pose[] {
-  return createRange(-1, 1, 13).map(offset => ({
-    ...fan,
-    angle: fan.angle + offset * 106,
-    length: fan.length * (1 - 0.2 * offset ** 2),
-  }));
-}
-
 export function drawFanPalm(): PlantDrawing {
-  const segments = FANS.map(({ tone, poses }) => ({ tone, poses: poses.flatMap(arrangeSegments) }));
+  const segments = FANS.map(({ tone, poses }) => ({
+    tone,
+    poses: arrangePalmately(poses, 13, 106),
+  }));
   return {
     back: [
       drawStalks(getAllPoses(FANS), plantTones.grass.shade, 2.4),

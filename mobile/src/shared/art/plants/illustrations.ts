@@ -1,12 +1,13 @@
-import type { PlantType } from '@sunsill/core';
-
 import { drawAfricanViolet } from './africanViolet';
 import { drawAlocasia } from './alocasia';
 import { drawAloe } from './aloe';
 import { drawAnthurium } from './anthurium';
 import { drawBasil } from './basil';
+import { drawBegonia } from './begonia';
+import { drawBirdOfParadise } from './birdOfParadise';
 import { drawBirdsNestFern } from './birdsNestFern';
 import { drawBostonFern } from './bostonFern';
+import { drawBromeliad } from './bromeliad';
 import { drawCactus } from './cactus';
 import { drawCalathea } from './calathea';
 import { drawDracaena } from './dracaena';
@@ -15,6 +16,7 @@ import { drawFanPalm } from './fanPalm';
 import { drawFiddleLeafFig } from './fiddleLeafFig';
 import { drawIvy } from './ivy';
 import { drawJadePlant } from './jadePlant';
+import { drawMoneyTree } from './moneyTree';
 import { drawMonstera } from './monstera';
 import { drawMothOrchid } from './mothOrchid';
 import { drawParlorPalm } from './parlorPalm';
@@ -30,6 +32,7 @@ import { drawStringOfPearls } from './stringOfPearls';
 import { drawTradescantia } from './tradescantia';
 import { drawZzPlant } from './zzPlant';
 
+/** In display order. Plant records store these ids, so never rename or remove one. */
 export const ILLUSTRATION_IDS = [
   'monstera',
   'snake-plant',
@@ -42,6 +45,8 @@ export const ILLUSTRATION_IDS = [
   'calathea',
   'alocasia',
   'dracaena',
+  'money-tree',
+  'bird-of-paradise',
   'ivy',
   'tradescantia',
   'string-of-pearls',
@@ -49,6 +54,8 @@ export const ILLUSTRATION_IDS = [
   'moth-orchid',
   'anthurium',
   'african-violet',
+  'begonia',
+  'bromeliad',
   'aloe',
   'echeveria',
   'cactus',
@@ -64,38 +71,37 @@ export type IllustrationId = (typeof ILLUSTRATION_IDS)[number];
 
 export const DEFAULT_ILLUSTRATION_ID: IllustrationId = 'monstera';
 
-interface Illustration {
-  plantType: PlantType;
-  draw: () => PlantDrawing;
-}
-
-export const ILLUSTRATIONS: Record<IllustrationId, Illustration> = {
-  monstera: { plantType: 'other', draw: drawMonstera },
-  'snake-plant': { plantType: 'succulent', draw: drawSnakePlant },
-  pothos: { plantType: 'trailing', draw: drawPothos },
-  'spider-plant': { plantType: 'trailing', draw: drawSpiderPlant },
-  'fiddle-leaf-fig': { plantType: 'other', draw: drawFiddleLeafFig },
-  'rubber-plant': { plantType: 'other', draw: drawRubberPlant },
-  'zz-plant': { plantType: 'other', draw: drawZzPlant },
-  pilea: { plantType: 'other', draw: drawPilea },
-  calathea: { plantType: 'other', draw: drawCalathea },
-  alocasia: { plantType: 'other', draw: drawAlocasia },
-  dracaena: { plantType: 'other', draw: drawDracaena },
-  ivy: { plantType: 'trailing', draw: drawIvy },
-  tradescantia: { plantType: 'trailing', draw: drawTradescantia },
-  'string-of-pearls': { plantType: 'trailing', draw: drawStringOfPearls },
-  'peace-lily': { plantType: 'flowering', draw: drawPeaceLily },
-  'moth-orchid': { plantType: 'flowering', draw: drawMothOrchid },
-  anthurium: { plantType: 'flowering', draw: drawAnthurium },
-  'african-violet': { plantType: 'flowering', draw: drawAfricanViolet },
-  aloe: { plantType: 'succulent', draw: drawAloe },
-  echeveria: { plantType: 'succulent', draw: drawEcheveria },
-  cactus: { plantType: 'succulent', draw: drawCactus },
-  'jade-plant': { plantType: 'succulent', draw: drawJadePlant },
-  'boston-fern': { plantType: 'fern', draw: drawBostonFern },
-  'birds-nest-fern': { plantType: 'fern', draw: drawBirdsNestFern },
-  'parlor-palm': { plantType: 'palm', draw: drawParlorPalm },
-  'fan-palm': { plantType: 'palm', draw: drawFanPalm },
-  basil: { plantType: 'herb', draw: drawBasil },
-  rosemary: { plantType: 'herb', draw: drawRosemary },
+export const ILLUSTRATIONS: Record<IllustrationId, () => PlantDrawing> = {
+  monstera: drawMonstera,
+  'snake-plant': drawSnakePlant,
+  pothos: drawPothos,
+  'spider-plant': drawSpiderPlant,
+  'fiddle-leaf-fig': drawFiddleLeafFig,
+  'rubber-plant': drawRubberPlant,
+  'zz-plant': drawZzPlant,
+  pilea: drawPilea,
+  calathea: drawCalathea,
+  alocasia: drawAlocasia,
+  dracaena: drawDracaena,
+  'money-tree': drawMoneyTree,
+  'bird-of-paradise': drawBirdOfParadise,
+  ivy: drawIvy,
+  tradescantia: drawTradescantia,
+  'string-of-pearls': drawStringOfPearls,
+  'peace-lily': drawPeaceLily,
+  'moth-orchid': drawMothOrchid,
+  anthurium: drawAnthurium,
+  'african-violet': drawAfricanViolet,
+  begonia: drawBegonia,
+  bromeliad: drawBromeliad,
+  aloe: drawAloe,
+  echeveria: drawEcheveria,
+  cactus: drawCactus,
+  'jade-plant': drawJadePlant,
+  'boston-fern': drawBostonFern,
+  'birds-nest-fern': drawBirdsNestFern,
+  'parlor-palm': drawParlorPalm,
+  'fan-palm': drawFanPalm,
+  basil: drawBasil,
+  rosemary: drawRosemary,
 };

@@ -15,7 +15,7 @@ const CROWN: LeafGroup[] = [
       { x: 32, y: -40, angle: 56, length: 34 },
       { x: -12, y: -10, angle: -40, length: 34 },
       { x: 14, y: -10, angle: 36, length: 34 },
-      { x: -8, y: -74, angle: -14, length: 28 },
+      { x: -10, y: -82, angle: -14, length: 28 },
     ],
   },
   {
@@ -34,8 +34,8 @@ const CROWN: LeafGroup[] = [
   },
 ];
 const STEMS = [
-  { x: -12, y: 1, angle: -44, length: 84, bend: -128 },
-  { x: 10, y: 1, angle: 50, length: 88, bend: 135 },
+  { x: -12, y: -10, angle: -58, length: 92, bend: -130 },
+  { x: 14, y: -10, angle: 66, length: 84, bend: 130 },
 ];
 
 export function drawIvy(): PlantDrawing {
@@ -45,12 +45,12 @@ export function drawIvy(): PlantDrawing {
     crown: CROWN,
     stems: STEMS,
     layout: {
-      nodeCount: 6,
-      start: 0.12,
+      nodeCount: 5,
+      start: 0.2,
       angles: [80, 62],
       lengths: [25, 24, 18],
       isAlternate: true,
     },
-    tones: [plantTones.forest, plantTones.teal, plantTones.sage],
+    tones: [plantTones.forest, plantTones.sage],
   });
 }

@@ -6,7 +6,7 @@ import type { PlantDrawing } from './plantDrawing';
 
 const FROND: FrondShape = {
   leafletEdge: NEEDLE_EDGE,
-  layout: { nodeCount: 7, start: 0.44, angles: [44, 22], lengths: [30, 33, 23], bend: 24 },
+  layout: { nodeCount: 6, start: 0.44, angles: [44, 22], lengths: [30, 33, 23], bend: 24 },
   stemWidth: 1.6,
 };
 
@@ -25,8 +25,13 @@ const FRONDS: LeafGroup[] = [
       { x: -10, y: 6, angle: -14, length: 82, bend: -86 },
     ],
   },
-  { tone: plantTones.grass, poses: [{ x: 6, y: 6, angle: 4, length: 102, bend: 56 }] },
-  { tone: plantTones.lime, poses: [{ x: -2, y: 6, angle: 0, length: 70, bend: -26 }] },
+  {
+    tone: plantTones.grass,
+    poses: [
+      { x: 6, y: 6, angle: 6, length: 102, bend: 54 },
+      { x: -2, y: 6, angle: 2, length: 78, bend: -36 },
+    ],
+  },
 ];
 
 export function drawParlorPalm(): PlantDrawing {

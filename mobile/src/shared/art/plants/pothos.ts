@@ -5,10 +5,10 @@ import { drawVine } from '../foliage/vines';
 import type { PlantDrawing } from './plantDrawing';
 
 const MARBLING = [
-  'M-4 -14Q-14 -36 -33 -32Q-22 -16 -4 -14Z',
-  'M-3 -42Q-6 -60 -18 -62Q-16 -48 -3 -42Z',
-  'M4 -28Q22 -30 28 -48Q10 -46 4 -28Z',
-  'M8 -8Q22 -2 33 -14Q20 -16 8 -8Z',
+  'M-2 -12Q-12 -38 -39 -40Q-32 -16 -2 -12Z',
+  'M-2 -40Q-5 -60 -17 -70Q-20 -50 -2 -40Z',
+  'M2 -26Q26 -32 29 -56Q10 -48 2 -26Z',
+  'M3 -10Q26 -4 41 -20Q22 -16 3 -10Z',
 ].join('');
 const GOLDEN_TONE = { ...plantTones.grass, detail: plantTones.yellow.detail };
 
@@ -16,24 +16,24 @@ const CROWN: LeafGroup[] = [
   {
     tone: plantTones.pine,
     poses: [
-      { x: -24, y: -58, angle: -36, length: 40, bend: -16 },
-      { x: 36, y: -44, angle: 56, length: 42, bend: 16 },
-      { x: -14, y: -14, angle: -50, length: 38 },
-      { x: 14, y: -12, angle: 40, length: 38 },
+      { x: -26, y: -70, angle: -36, length: 40, bend: -16 },
+      { x: 38, y: -54, angle: 56, length: 42, bend: 16 },
+      { x: -8, y: -10, angle: -36, length: 42 },
+      { x: 14, y: -8, angle: 24, length: 42 },
     ],
   },
   {
     tone: plantTones.forest,
     poses: [
-      { x: 12, y: -64, angle: 16, length: 42, bend: 20 },
-      { x: -40, y: -36, angle: -66, length: 40, bend: -18 },
+      { x: 12, y: -78, angle: 16, length: 42, bend: 20 },
+      { x: -44, y: -42, angle: -66, length: 40, bend: -18 },
     ],
   },
-  { tone: GOLDEN_TONE, poses: [{ x: -2, y: -30, angle: -6, length: 44, bend: 16 }] },
+  { tone: GOLDEN_TONE, poses: [{ x: -2, y: -40, angle: -10, length: 44, bend: 16 }] },
 ];
 const STEMS = [
-  { x: -10, y: 1, angle: -50, length: 82, bend: -135 },
-  { x: 12, y: 1, angle: 42, length: 80, bend: 125 },
+  { x: -14, y: -10, angle: -64, length: 80, bend: -130 },
+  { x: 14, y: -18, angle: 58, length: 96, bend: 134 },
 ];
 
 export function drawPothos(): PlantDrawing {
@@ -45,8 +45,8 @@ export function drawPothos(): PlantDrawing {
     layout: {
       nodeCount: 5,
       start: 0.14,
-      angles: [70, 56],
-      lengths: [30, 28, 23],
+      angles: [62, 56],
+      lengths: [30, 26, 20],
       bend: -20,
       isAlternate: true,
     },

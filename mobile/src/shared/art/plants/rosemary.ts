@@ -13,10 +13,10 @@ import { getJitter } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';
 
 const NEEDLES: StemLayout = {
-  nodeCount: 11,
-  start: 0.18,
+  nodeCount: 9,
+  start: 0.26,
   angles: [50, 30],
-  lengths: [15, 17, 11],
+  lengths: [13, 16, 11],
   bend: -14,
 };
 
@@ -24,21 +24,21 @@ export function drawRosemary(): PlantDrawing {
   const tallSprigs = arrangeFan({
     count: 5,
     spread: 42,
-    lengths: [130, 88],
-    bend: -20,
+    lengths: [126, 102],
+    bend: -30,
     baseWidth: 30,
   });
   const shortSprigs = arrangeFan({
-    count: 4,
-    spread: 30,
-    lengths: [104, 76],
-    bend: -14,
-    baseWidth: 24,
+    count: 6,
+    spread: 58,
+    lengths: [100, 62],
+    bend: -32,
+    baseWidth: 36,
   });
   const flowers = tallSprigs.flatMap((sprig, index) =>
     [0.72, 0.88].map(fraction => {
       const node = getAxisPoint(sprig, fraction + 0.04 * getJitter(index));
-      return { ...node, x: node.x + (fraction - 0.8) * 50, length: 4.6 };
+      return { ...node, x: node.x + (fraction - 0.8) * 50, length: 5.6 };
     }),
   );
   const drawSprigs = (sprigs: Pose[], color: string) => [
@@ -47,7 +47,7 @@ export function drawRosemary(): PlantDrawing {
   ];
   return {
     back: [
-      ...drawSprigs(tallSprigs, plantTones.teal.shade),
+      ...drawSprigs(tallSprigs, plantTones.forest.shade),
       ...drawSprigs(shortSprigs, plantTones.sage.base),
       drawFlatLeaves(PADDLE_EDGE, plantTones.violet.detail, arrangeWhorls(flowers, 4)),
     ],

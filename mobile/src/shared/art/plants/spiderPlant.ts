@@ -1,62 +1,67 @@
-import { plantTones, type Tone } from '../../theme/artColors';
+import { plantTones } from '../../theme/artColors';
 import { arrangeFan } from '../foliage/arrangements';
-import { NEEDLE_EDGE, traceEdge } from '../foliage/leafTemplates';
-import { drawFlatLeaves, drawLeaves } from '../foliage/leaves';
+import { traceEdge } from '../foliage/leafTemplates';
+import { drawFlatLeaves, drawLeaves, type LeafGroup } from '../foliage/leaves';
 import { strokePath } from '../geometry/layer';
 import { traceSymmetricOutline } from '../geometry/path';
-import type { Pose } from '../geometry/pose';
 import type { PlantDrawing } from './plantDrawing';
 
-const RUNNER = 'M4 0C24 -56 78 -44 78 32';
-const PLANTLET_BASE = { x: 78, y: 36 };
-const HANGING_LEAVES = [
-  { x: -6, y: 2, angle: -36, length: 72, bend: -150, widthScale: 1.3 },
-  { x: 6, y: 2, angle: 38, length: 64, bend: 150, widthScale: 1.4 },
+const RUNNER = 'M4 0C24 -50 72 -40 72 34';
+const PLANTLET_BASE = { x: 72, y: 38 };
+
+const BACK_LEAVES: LeafGroup[] = [
+  {
+    tone: plantTones.pine,
+    poses: [
+      { x: -4, y: 6, angle: 2, length: 140, bend: -76 },
+      { x: 6, y: 6, angle: 2, length: 128, bend: 108 },
+      { x: -10, y: 6, angle: -16, length: 106, bend: -140 },
+    ],
+  },
+  {
+    tone: plantTones.forest,
+    poses: [
+      { x: 2, y: 6, angle: -6, length: 136, bend: 56 },
+      { x: -6, y: 6, angle: -4, length: 122, bend: -116 },
+      { x: 10, y: 6, angle: 14, length: 106, bend: 138 },
+    ],
+  },
+  {
+    tone: plantTones.grass,
+    poses: [
+      { x: -2, y: 6, angle: 4, length: 96, bend: -62, widthScale: 1.25 },
+      { x: 4, y: 6, angle: 4, length: 82, bend: 96, widthScale: 1.35 },
+    ],
+  },
 ];
+const HANGING_LEAVES: LeafGroup = {
+  tone: plantTones.grass,
+  poses: [
+    { x: -5, y: 2, angle: -34, length: 94, bend: -160, widthScale: 1.2 },
+    { x: 5, y: 2, angle: 40, length: 72, bend: 154, widthScale: 1.45 },
+  ],
+};
 
 export function drawSpiderPlant(): PlantDrawing {
   const leaf = {
-    edge: traceEdge([1.5, 3.2, 4.2, 4.6, 4.5, 3.8, 2.4, 0]),
-    variegation: traceSymmetricOutline(traceEdge([0.4, 1, 1.5, 1.6, 1.5, 1.1, 0.5, 0])),
+    edge: traceEdge([1.5, 3, 4, 4.5, 4.5, 3.9, 2.6, 0]),
+    variegation: traceSymmetricOutline(traceEdge([0.3, 0.8, 1.2, 1.4, 1.4, 1.1, 0.5, 0])),
   };
-  const drawStripedLeaves = (tone: Tone, poses: Pose[]) =>
-    drawLeaves(leaf, { ...tone, detail: plantTones.white.shade }, poses);
-  const backLeaves = arrangeFan({
-    count: 6,
-    spread: 26,
-    lengths: [128, 112],
-    bend: 125,
-    baseWidth: 20,
-  });
-  const middleLeaves = arrangeFan({
-    count: 5,
-    spread: 20,
-    lengths: [104, 104],
-    bend: 100,
-    baseWidth: 16,
-  });
-  const innerLeaves = arrangeFan({
-    count: 4,
-    spread: 20,
-    lengths: [70, 66],
-    bend: 95,
-    baseWidth: 8,
-  });
+  const drawStripedLeaves = ({ tone, poses }: LeafGroup) =>
+    drawLeaves(leaf, { ...tone, detail: plantTones.lime.detail }, poses);
   const plantlet = arrangeFan({
     origin: PLANTLET_BASE,
-    count: 6,
-    spread: 70,
-    lengths: [24, 19],
-    bend: 70,
+    count: 4,
+    spread: 34,
+    lengths: [24, 24],
+    bend: 130,
   });
   return {
     back: [
       strokePath(RUNNER, plantTones.lime.shade, 1.3),
-      drawFlatLeaves(NEEDLE_EDGE, plantTones.grass.base, plantlet),
-      ...drawStripedLeaves(plantTones.forest, backLeaves),
-      ...drawStripedLeaves(plantTones.grass, middleLeaves),
-      ...drawStripedLeaves(plantTones.lime, innerLeaves),
+      drawFlatLeaves(traceEdge([3, 8, 9, 7, 0]), plantTones.grass.base, plantlet),
+      ...BACK_LEAVES.flatMap(drawStripedLeaves),
     ],
-    front: drawStripedLeaves(plantTones.grass, HANGING_LEAVES),
+    front: drawStripedLeaves(HANGING_LEAVES),
   };
 }

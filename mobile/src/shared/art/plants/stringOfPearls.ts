@@ -6,29 +6,27 @@ import { getAxisPoint, type Pose } from '../geometry/pose';
 import { createRange, getJitter } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';
 
-const PEARL_RADIUS = 4.6;
-const PEARL_SPACING = 8.6;
+const PEARL_RADIUS = 5.4;
+const PEARL_SPACING = 8.8;
+const MOUND = 'M-34 6C-64 -46 64 -46 34 6Z';
 
 const BACK_STRANDS = [
-  { x: -8, y: -14, angle: -24, length: 100, bend: -172 },
-  { x: 8, y: -16, angle: 22, length: 92, bend: 172 },
-  { x: -26, y: 0, angle: -8, length: 84, bend: 196 },
-  { x: -14, y: -2, angle: 10, length: 42, bend: 160 },
-  { x: -4, y: -24, angle: -8, length: 34, bend: -50 },
-  { x: 4, y: -24, angle: 0, length: 44, bend: 60 },
+  { x: -4, y: -38, angle: -86, length: 94, bend: -104 },
+  { x: 6, y: -38, angle: 90, length: 110, bend: 106 },
+  { x: -24, y: -12, angle: 50, length: 54, bend: 84 },
+  { x: -26, y: -1, angle: 84, length: 52, bend: 12 },
 ];
 const FRONT_STRANDS = [
-  { x: -8, y: -14, angle: -84, length: 88, bend: -116 },
-  { x: 8, y: -18, angle: 84, length: 84, bend: 112 },
-  { x: -8, y: -4, angle: -136, length: 46, bend: -56 },
-  { x: 10, y: -6, angle: 140, length: 58, bend: 50 },
-  { x: 0, y: -20, angle: 172, length: 38, bend: 14 },
+  { x: -8, y: -27, angle: -104, length: 94, bend: -96 },
+  { x: 10, y: -27, angle: 108, length: 72, bend: 82 },
+  { x: -9, y: -10, angle: -150, length: 46, bend: -40 },
+  { x: 1, y: -20, angle: 140, length: 46, bend: 46 },
 ];
 
 function getPearlCenters(strand: Pose): Point[] {
   return createRange(0, 1, Math.round(strand.length / PEARL_SPACING)).map((fraction, index) => {
     const node = getAxisPoint(strand, fraction);
-    return getAxisPoint({ ...node, angle: node.angle + 90 * (-1) ** index, length: 2.6 }, 1);
+    return getAxisPoint({ ...node, angle: node.angle + 90 * (-1) ** index, length: 2.2 }, 1);
   });
 }
 
@@ -43,14 +41,13 @@ function drawStrands(strands: Pose[], tone: Tone): Layer[] {
   return [
     drawStems(strands, plantTones.forest.base, 1.1),
     fillPath(traceDiscs(0, PEARL_RADIUS), tone.shade),
-    fillPath(traceDiscs(0.6, PEARL_RADIUS - 1), tone.base),
-    fillPath(traceDiscs(1.6, 1.1), tone.detail),
+    fillPath(traceDiscs(1.7, 1.5), tone.detail),
   ];
 }
 
 export function drawStringOfPearls(): PlantDrawing {
   return {
-    back: drawStrands(BACK_STRANDS, plantTones.forest),
+    back: [fillPath(MOUND, plantTones.pine.shade), ...drawStrands(BACK_STRANDS, plantTones.grass)],
     front: drawStrands(FRONT_STRANDS, plantTones.lime),
   };
 }

@@ -4,7 +4,7 @@ import { OVAL_EDGE, traceEdge } from '../foliage/leafTemplates';
 import { drawFlatLeaves, drawLeaves, type LeafGroup } from '../foliage/leaves';
 import type { PlantDrawing } from './plantDrawing';
 
-const LEAFLETS: StemLayout = { nodeCount: 5, start: 0.32, angles: [52, 34], lengths: [23, 26, 21] };
+const LEAFLETS: StemLayout = { nodeCount: 4, start: 0.4, angles: [50, 38], lengths: [23, 25, 22] };
 
 const STEMS: LeafGroup[] = [
   {
@@ -21,7 +21,7 @@ const STEMS: LeafGroup[] = [
       { x: -17, y: 6, angle: -28, length: 78, bend: -38 },
     ],
   },
-  { tone: plantTones.grass, poses: [{ x: 0, y: 6, angle: -4, length: 124, bend: 8 }] },
+  { tone: plantTones.grass, poses: [{ x: 0, y: 6, angle: -4, length: 121, bend: 8 }] },
 ];
 
 export function drawZzPlant(): PlantDrawing {

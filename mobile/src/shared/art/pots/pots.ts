@@ -4,6 +4,7 @@ import type { PotDrawing } from './potDrawing';
 import { drawCopperPot, drawStandPot } from './raisedPots';
 import { drawBasketPot, drawConcretePot, drawSlatePot } from './texturedPots';
 
+/** In display order. Plant records store these ids, so never rename or remove one. */
 export const POT_IDS = [
   'terracotta',
   'ribbed',

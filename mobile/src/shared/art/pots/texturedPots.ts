@@ -10,7 +10,7 @@ const BASKET_HANDLE = 'M33 12C48 8 48 -8 33 1';
 export function drawBasketPot(): PotDrawing {
   const tone = potTones.straw;
   const profile: PotProfile = { height: POT_HEIGHT, radii: [39, 42, 29], cornerRadius: 5 };
-  const rowDepths = createRange(1, 49, 7);
+  const rowDepths = createRange(1, 48, 7);
   const strands = rowDepths.flatMap((depth, rowIndex) => {
     const slant = 0.06 * (-1) ** rowIndex;
     return createRange(-1.2, 1.2, 12).map(angle =>

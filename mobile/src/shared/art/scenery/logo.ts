@@ -1,4 +1,4 @@
-import { logoColors, plantTones } from '../../theme/artColors';
+import { logoColors } from '../../theme/artColors';
 import { fillPath, strokePath, type Layer } from '../geometry/layer';
 import { traceEllipse } from '../geometry/path';
 import { placeTemplate, TEMPLATE_LENGTH } from '../geometry/pose';
@@ -24,8 +24,8 @@ export function drawLogo(): Layer[] {
     fillPath(WINDOW, logoColors.window),
     fillPath(traceEllipse(SUN_CENTER, 104), logoColors.sun),
     strokePath(placeTemplate(SUN_RAY, rays), logoColors.sun, 24),
-    strokePath(SPROUT_STEM, plantTones.pine.shade, 22),
-    fillPath(SPROUT_LEAVES, plantTones.pine.shade),
+    strokePath(SPROUT_STEM, logoColors.sprout, 22),
+    fillPath(SPROUT_LEAVES, logoColors.sprout),
     strokePath(SILL, logoColors.sill, 56),
   ];
 }
