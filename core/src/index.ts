@@ -7,5 +7,6 @@ export * from './identification';
 export * from './plant';
 export * from './records';
 export * from './reminders';
+export * from './suggestions';
 export * from './sync';
 export * from './text';
