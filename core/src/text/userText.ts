@@ -57,3 +57,8 @@ export function foldText(text: string): string {
     .replace(/[\s\-‐–—_.,()"“”]+/g, ' ')
     .trim();
 }
+
+/** Returns a key whose string order is alphabetical, with "Fern 2" before "Fern 10". */
+export function getNameSortKey(name: string): string {
+  return foldText(name).replace(/\d+/g, digits => digits.padStart(10, '0'));
+}

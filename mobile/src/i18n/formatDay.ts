@@ -9,6 +9,8 @@ const DAY_FORMATS = {
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Monday 1 March */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Mon */
+  weekdayShort: { weekday: 'short' },
   /** March 2027 */
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

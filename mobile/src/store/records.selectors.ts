@@ -2,7 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   type BaseRecord,
   DEFAULT_PREFERENCES,
+  getNameSortKey,
   type Group,
+  type Plant,
   PREFERENCES_ID,
   type Preferences,
   type RecordKind,
@@ -29,7 +31,16 @@ function sortGroups(groups: Group[]): Group[] {
   );
 }
 
+/** Compares precomputed keys, because `localeCompare` is a slow native call on Hermes. */
+function sortPlantsByName(plants: Plant[]): Plant[] {
+  return plants
+    .map(plant => ({ plant, key: `${getNameSortKey(plant.nickname)}\n${plant.id}` }))
+    .sort((left, right) => (left.key < right.key ? -1 : 1))
+    .map(({ plant }) => plant);
+}
+
 export const selectPlants = createLiveRecordsSelector('plant');
+export const selectPlantsByName = createSelector([selectPlants], sortPlantsByName);
 export const selectMemberships = createLiveRecordsSelector('membership');
 export const selectSchedules = createLiveRecordsSelector('schedule');
 export const selectRooms = createSelector([createLiveRecordsSelector('room')], sortGroups);

@@ -15,10 +15,11 @@ interface QueryState<Result> {
 export function useDatabaseQuery<Result>(
   kind: RecordKind,
   readData: (database: Database) => Promise<Result>,
-): QueryState<Result> {
+): QueryState<Result> & { retry: () => void } {
   const dispatch = useAppDispatch();
   const revision = useAppSelector(state => selectRevision(state, kind));
   const [queryState, setQueryState] = useState<QueryState<Result>>({ hasFailed: false });
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -29,7 +30,7 @@ export function useDatabaseQuery<Result>(
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, readData, revision]);
+  }, [dispatch, readData, revision, retryCount]);
 
-  return queryState;
+  return { ...queryState, retry: () => setRetryCount(count => count + 1) };
 }

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { countCharacters, createNameSchema, createTextSchema, foldText } from '../userText';
+import {
+  countCharacters,
+  createNameSchema,
+  createTextSchema,
+  foldText,
+  getNameSortKey,
+} from '../userText';
 
 const nameSchema = createNameSchema(40);
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
@@ -48,4 +54,9 @@ test('parsing stored text again leaves it unchanged', () => {
 
 test('folds case, accents, apostrophes and spacing', () => {
   expect(foldText(' Mother-in-Law’s  TÓNGUE ')).toBe('mother in laws tongue');
+});
+
+test('sort keys order names alphabetically and numbers by value', () => {
+  const keys = ['aloe', 'Élodie', 'Fern 2', 'fern 10', 'Zed'].map(getNameSortKey);
+  expect([...keys].sort()).toEqual(keys);
 });

@@ -1,4 +1,5 @@
 export { useAsyncAction } from './useAsyncAction';
+export { useBackButton } from './useBackButton';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useLayoutWidth } from './useLayoutWidth';
 export { ServicesContext, useServices } from './useServices';

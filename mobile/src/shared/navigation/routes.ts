@@ -28,6 +28,7 @@ export type RootRoutes = AddPlantRoutes & {
   JournalPhotos: { plantId: string; fileName: string };
   /** Edits `scheduleId`, or creates a schedule prefilled from `target`. */
   ScheduleForm: { scheduleId?: string; target?: Partial<ScheduleTarget> };
+  ScopePicker: { scopeKind: 'plant' | 'collection'; selectedId: string | null };
   SignIn: undefined;
 };
 

@@ -12,6 +12,7 @@ export { Segments } from './form/Segments';
 export { SelectField } from './form/SelectField';
 export { SwitchRow } from './form/SwitchRow';
 export { TextField } from './form/TextField';
+export { TextInput } from './form/TextInput';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
