@@ -1,1 +1,3 @@
+export { CollectionsField } from './components/CollectionsField';
+export { RoomField } from './components/RoomField';
 export { GroupsScreen } from './pages/GroupsScreen';
