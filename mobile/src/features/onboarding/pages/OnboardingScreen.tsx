@@ -1,9 +1,12 @@
-import { Header, Screen, ScrollContent } from '../../../shared/ui';
+import { useState } from 'react';
+
+import { useBackButton } from '../../../shared/hooks';
+import { CareStep } from '../components/CareStep';
+import { WelcomeStep } from '../components/WelcomeStep';
 
 export function OnboardingScreen() {
-  return (
-    <Screen header={<Header title="Onboarding" hasBackButton />}>
-      <ScrollContent />
-    </Screen>
-  );
+  const [isGuest, setIsGuest] = useState(false);
+  useBackButton(isGuest, () => setIsGuest(false));
+
+  return isGuest ? <CareStep /> : <WelcomeStep onStartAsGuest={() => setIsGuest(true)} />;
 }
