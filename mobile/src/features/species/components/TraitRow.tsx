@@ -1,0 +1,16 @@
+import { Column, IconCircle, Row, Text } from '../../../shared/ui';
+import type { TraitDisplay } from '../traits';
+
+export function TraitRow({ icon, color, title, description }: TraitDisplay) {
+  return (
+    <Row accessible gap="md" align="flex-start">
+      <IconCircle name={icon} color={color} size={40} />
+      <Column fill>
+        <Text variant="strong">{title}</Text>
+        <Text variant="detail" color="textSecondary">
+          {description}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  findPetSafetyAuthority,
+  findPlantSpecies,
+  getPetSafetyBasis,
+  type PetSafetySubject,
+} from '@sunsill/core';
+
+import { i18n } from '../../i18n';
+import { describeTrait, type TraitDisplay } from './traits';
+
+const VOWEL_SOUND = /^(?!eu)[aeiou]/i;
+
+const t = i18n.getFixedT(null, 'species');
+
+function addArticle(commonName: string | null | undefined): string {
+  const name = commonName ?? t('petSafety.unnamedPlant');
+  return t(VOWEL_SOUND.test(name) ? 'nameWithArticle_vowel' : 'nameWithArticle', { name });
+}
+
+/** A `safe` that comes from a photo has its condition in the title, so it never appears bare. */
+export function describePetSafety(plant: PetSafetySubject): TraitDisplay {
+  const display = describeTrait('petSafe', plant.petSafe);
+  const authority = findPetSafetyAuthority(plant);
+  const basis = getPetSafetyBasis(plant);
+
+  if (basis === 'user') {
+    return { ...display, description: [t('petSafety.setByUser'), authority].join(' ').trim() };
+  }
+  if (basis === 'photo_match') {
+    const title = t('petSafety.conditional', { species: addArticle(plant.commonName) });
+    return { ...display, title, description: authority ?? t('petSafety.fromPhoto') };
+  }
+  if (basis === 'toxic_lookalike') {
+    const lookalike = findPlantSpecies({ speciesId: plant.toxicLookalikeId });
+    const description = t('petSafety.lookalike', {
+      species: addArticle(plant.commonName),
+      lookalike: addArticle(lookalike?.commonNames[0]),
+    });
+    return { ...display, description };
+  }
+  if (authority !== null) return { ...display, description: authority };
+  if (plant.petSafe !== 'unknown') return display;
+  return {
+    ...display,
+    description: t(basis === 'no_species' ? 'petSafety.noSpecies' : 'petSafety.unlisted'),
+  };
+}

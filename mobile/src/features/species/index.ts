@@ -1,0 +1,5 @@
+export { CareSummary } from './components/CareSummary';
+export { PetSafetyBadge } from './components/PetSafetyBadge';
+export { PetSafetyDetails } from './components/PetSafetyDetails';
+export { describePetSafety } from './describePetSafety';
+export { describeTrait, type Trait, TRAIT_VALUES, type TraitDisplay } from './traits';
