@@ -52,13 +52,13 @@ module.exports = {
       displayName: 'node',
       testMatch: [
         '<rootDir>/{core,backend,ml,dev}/**/*.test.ts',
-        '<rootDir>/test/release/*.test.ts',
+        '<rootDir>/test/{contracts,release}/*.test.ts',
       ],
     },
     {
       ...mobileProject,
       displayName: 'mobile',
-      testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}', '<rootDir>/test/contracts/*.test.ts'],
+      testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}'],
     },
   ],
 };
