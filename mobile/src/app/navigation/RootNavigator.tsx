@@ -13,7 +13,7 @@ import { JournalEntryScreen, JournalPhotosScreen } from '../../features/journal'
 import { OnboardingScreen } from '../../features/onboarding';
 import { PlantFormScreen } from '../../features/plant-form';
 import { useOpenedReminderNavigation } from '../../features/reminders';
-import { ScheduleFormScreen } from '../../features/schedules';
+import { ScheduleFormScreen, ScopePickerScreen } from '../../features/schedules';
 import type { RootRoutes } from '../../shared/navigation';
 import { PALETTES, type ThemeName, useThemeName } from '../../shared/theme';
 import { selectDeviceSettings, useAppSelector } from '../../store';
@@ -58,6 +58,7 @@ export function RootNavigator() {
           options={{ animation: 'fade' }}
         />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+        <Stack.Screen name="ScopePicker" component={ScopePickerScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>
     </NavigationContainer>

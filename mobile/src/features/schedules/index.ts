@@ -1,5 +1,12 @@
-export { CARE_TYPE_ICONS } from './careIcons';
+export { CARE_TYPE_ICONS, SEASON_ICONS } from './careIcons';
+export { formatDueDay } from './careText';
+export { CareThumbnail } from './components/CareThumbnail';
 export { IntervalField } from './components/IntervalField';
+export { PlantCareSection } from './components/plant/PlantCareSection';
+export { RowTile } from './components/RowTile';
+export { TaskPreviewTile } from './components/TaskPreviewTile';
+export { describeCareResult } from './describeCareResult';
+export { type CommitCare, useUndoableCare } from './hooks/useUndoableCare';
 export { intervalTextSchema } from './intervalText.schema';
 export { CareHistoryScreen } from './pages/CareHistoryScreen';
 export { ScheduleFormScreen } from './pages/ScheduleFormScreen';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
 import { typography } from '../../../shared/theme';
-import { Field, IconButton, Row, Text } from '../../../shared/ui';
-import { TextInput } from '../../../shared/ui/form/TextInput';
+import { Field, IconButton, Row, Text, TextInput } from '../../../shared/ui';
 
 interface IntervalFieldProps {
   label: string;

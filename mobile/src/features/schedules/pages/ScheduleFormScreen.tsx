@@ -1,9 +1,61 @@
-import { Header, Screen, ScrollContent } from '../../../shared/ui';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-export function ScheduleFormScreen() {
+import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
+import type { ScreenProps } from '../../../shared/navigation';
+import { Badge, Button, Header, Screen, ScrollContent } from '../../../shared/ui';
+import { selectRecord, useAppSelector } from '../../../store';
+import { ExistingScheduleBanner } from '../components/form/ExistingScheduleBanner';
+import { ScheduleActions } from '../components/form/ScheduleActions';
+import { TargetFields } from '../components/form/TargetFields';
+import { TimingFields } from '../components/form/TimingFields';
+import { useSaveSchedule } from '../hooks/useSaveSchedule';
+import { useScheduleForm } from '../hooks/useScheduleForm';
+
+/** Keeps the season chart visible between the interval field and the keyboard. */
+const KEYBOARD_OFFSET = 160;
+
+export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleForm'>) {
+  const { scheduleId, target } = route.params;
+  const { t } = useTranslation('schedules');
+  const schedule = useAppSelector(state => selectRecord(state, 'schedule', scheduleId));
+  const { form, existingSchedule } = useScheduleForm(schedule, target);
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const markSaved = useDiscardGuard(isDirty);
+  const saveDraft = useSaveSchedule(scheduleId);
+
+  function closeForm() {
+    markSaved();
+    navigation.goBack();
+  }
+
+  const [submitForm] = useAsyncAction(
+    form.handleSubmit(async draft => {
+      await saveDraft(draft);
+      closeForm();
+    }),
+  );
+
+  const header = (
+    <Header
+      title={t(scheduleId ? 'form.editTitle' : 'form.newTitle')}
+      hasBackButton
+      actions={schedule?.active === false && <Badge title={t('status.paused')} icon="pause" />}
+    />
+  );
+  const footer = <Button title={t('form.save')} isLoading={isSubmitting} onPress={submitForm} />;
+  // Once saved, the existing schedule is the form's own.
+  const isSaved = isSubmitting || isSubmitSuccessful;
   return (
-    <Screen header={<Header title="ScheduleForm" hasBackButton />}>
-      <ScrollContent />
+    <Screen header={header} footer={footer}>
+      <ScrollContent bottomOffset={KEYBOARD_OFFSET}>
+        <FormProvider {...form}>
+          <TargetFields />
+          {existingSchedule && !isSaved && <ExistingScheduleBanner schedule={existingSchedule} />}
+          <TimingFields />
+        </FormProvider>
+        {schedule && <ScheduleActions schedule={schedule} onDeleted={closeForm} />}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,0 +1,63 @@
+import type { Schedule } from '@sunsill/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAsyncAction } from '../../../../shared/hooks';
+import { Button, Row, useConfirm, useSnackbar } from '../../../../shared/ui';
+import { useAppDispatch } from '../../../../store';
+import { deleteSchedule, setScheduleActive } from '../../../care';
+
+interface ScheduleActionsProps {
+  schedule: Schedule;
+  onDeleted: () => void;
+}
+
+/** Pause, resume and delete take effect at once, without saving the form. */
+export function ScheduleActions({ schedule: { id, active }, onDeleted }: ScheduleActionsProps) {
+  const { t } = useTranslation(['schedules', 'common']);
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirm();
+  const showSnackbar = useSnackbar();
+
+  const [toggleActive] = useAsyncAction(async () => {
+    await dispatch(setScheduleActive(id, !active));
+    showSnackbar({ message: t(active ? 'form.paused' : 'form.resumed') });
+  });
+
+  const [confirmDelete] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmTitle: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await dispatch(deleteSchedule(id));
+    showSnackbar({ message: t('delete.done') });
+    onDeleted();
+  });
+
+  return (
+    <Row wrap gap="sm">
+      <Button
+        title={t(active ? 'form.pause' : 'form.resume')}
+        icon={active ? 'pause' : 'play'}
+        variant="tonal"
+        color="text"
+        onPress={toggleActive}
+        style={styles.button}
+      />
+      <Button
+        title={t('common:delete')}
+        label={t('delete.label')}
+        icon="trash-can-outline"
+        variant="tonal"
+        color="alert"
+        onPress={confirmDelete}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
