@@ -4,7 +4,7 @@ import type { CareBasics, PlantType } from '../plant';
 interface PetListing {
   authority: string;
   taxon: string;
-  /** `disputed` marks a statement that copies of the authority's list do not agree on. */
+  /** `disputed` marks a non-toxic listing that another source contradicts or cannot confirm. */
   verdict: 'toxic' | 'non_toxic' | 'disputed';
   /** The animals that the verdict covers; empty where the authority names none. */
   pets: readonly ('cats' | 'dogs')[];

@@ -1,5 +1,5 @@
-import { getSearchIndex, type IndexedName } from './searchIndex';
-import { selectRequiredWords } from './searchWords';
+import { getIndexedNames, getIndexedWords, type IndexedName } from './searchIndex';
+import { removeGenericWords, selectRequiredWords } from './searchWords';
 import { filterWordsByPrefix } from './typoMatching';
 
 /** How closely a name matches the query; lower is closer. */
@@ -49,31 +49,38 @@ function matchPhrase(name: IndexedName, phrase: string): NameMatch | undefined {
 /** Finds names that contain `queryWords` as typed, whatever the spacing. */
 export function findPhraseMatches(queryWords: string[]): NameMatch[] {
   const phrase = queryWords.join('');
-  return getSearchIndex()
-    .names.filter(name => name.joinedWords.includes(phrase))
+  return getIndexedNames()
+    .filter(name => name.joinedWords.includes(phrase))
     .map(name => matchPhrase(name, phrase))
     .filter(match => match !== undefined);
 }
 
-function findNamesWithWord(queryWord: string, maxTypoCount: number) {
-  const words = filterWordsByPrefix(getSearchIndex().words, queryWord, maxTypoCount);
-  const names = words.flatMap(word => word.names);
-  return { names: new Set(names), species: new Set(names.map(name => name.species)) };
+/** Returns the names with a word that starts with `queryWord`. */
+function findNamesWithWord(queryWord: string, maxTypoCount: number): Set<IndexedName> {
+  const words = filterWordsByPrefix(getIndexedWords(), queryWord, maxTypoCount);
+  return new Set(words.flatMap(word => word.names));
 }
 
 /** Finds species whose names have a word starting with each required query word, in any order. */
 export function findWordMatches(queryWords: string[], maxTypoCount: number): NameMatch[] {
   const requiredWords = selectRequiredWords(queryWords);
+  const [firstWord = '', ...laterWords] = new Set(requiredWords);
   const maxSameWordsLength = requiredWords.join('').length + maxTypoCount;
-  const wordResults = requiredWords.map(word => findNamesWithWord(word, maxTypoCount));
+
+  let candidates = [...findNamesWithWord(firstWord, maxTypoCount)];
+  const namesByLaterWord: Set<IndexedName>[] = [];
+  for (const word of laterWords) {
+    if (candidates.length === 0) break;
+    const names = findNamesWithWord(word, maxTypoCount);
+    const species = new Set([...names].map(name => name.species));
+    candidates = candidates.filter(name => species.has(name.species));
+    namesByLaterWord.push(names);
+  }
 
   const getTier = (name: IndexedName) => {
-    if (!wordResults.every(result => result.names.has(name))) return MATCH_TIERS.wordsAcrossNames;
-    if (name.requiredLength > maxSameWordsLength) return MATCH_TIERS.wordsInOneName;
-    return MATCH_TIERS.sameWords;
+    if (!namesByLaterWord.every(names => names.has(name))) return MATCH_TIERS.wordsAcrossNames;
+    const hasOtherWords = removeGenericWords(name.words).join('').length > maxSameWordsLength;
+    return hasOtherWords ? MATCH_TIERS.wordsInOneName : MATCH_TIERS.sameWords;
   };
-
-  return [...(wordResults[0]?.names ?? [])]
-    .filter(name => wordResults.every(result => result.species.has(name.species)))
-    .map(name => createMatch(name, getTier(name)));
+  return candidates.map(name => createMatch(name, getTier(name)));
 }

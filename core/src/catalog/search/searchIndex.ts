@@ -1,7 +1,7 @@
+import { foldText } from '../../text';
 import type { Species } from '../species.types';
 import { SPECIES_CATALOG } from '../speciesCatalog';
-import { removeGenericWords, splitWords } from './searchWords';
-import { createSearchWord, type SearchWord } from './typoMatching';
+import { getCharacterMask, type SearchWord } from './typoMatching';
 
 /** Flattens the top of the ranking, so that rank 1 does not win on any obscure name. */
 const RANK_OFFSET = 10;
@@ -14,8 +14,6 @@ export interface IndexedName {
   words: string[];
   /** `words` without spaces, so that "snakeplant" and "fly trap" match. */
   joinedWords: string;
-  /** The number of characters in the words that are not generic. */
-  requiredLength: number;
   /** Orders equally good matches; lower is first. */
   cost: number;
 }
@@ -24,52 +22,53 @@ interface IndexedWord extends SearchWord {
   names: IndexedName[];
 }
 
-interface SearchIndex {
-  names: IndexedName[];
-  words: IndexedWord[];
+let indexedNames: IndexedName[] | undefined;
+let indexedWords: IndexedWord[] | undefined;
+
+function indexName(species: Species, name: string, costFactor: number): IndexedName {
+  const words = foldText(name).split(' ');
+  const cost = (species.rank + RANK_OFFSET) * costFactor;
+  return { species, name, words, joinedWords: words.join(''), cost };
 }
 
-let searchIndex: SearchIndex | undefined;
-
-function indexName(species: Species, name: string, costFactor = 1): IndexedName {
-  const words = splitWords(name);
-  return {
-    species,
-    name,
-    words,
-    joinedWords: words.join(''),
-    requiredLength: removeGenericWords(words).join('').length,
-    cost: (species.rank + RANK_OFFSET) * costFactor,
-  };
+function indexNames(): IndexedName[] {
+  const names: IndexedName[] = [];
+  for (const species of SPECIES_CATALOG) {
+    species.commonNames.forEach((name, index) => {
+      names.push(indexName(species, name, index === 0 ? 1 : ALTERNATIVE_NAME_COST_FACTOR));
+    });
+    names.push(indexName(species, species.scientificName, 1));
+    species.formerNames.forEach(name => {
+      names.push(indexName(species, name, FORMER_NAME_COST_FACTOR));
+    });
+  }
+  return names;
 }
 
-function indexSpeciesNames(species: Species): IndexedName[] {
-  const [displayName, ...alternativeNames] = species.commonNames;
-  return [
-    indexName(species, displayName),
-    indexName(species, species.scientificName),
-    ...alternativeNames.map(name => indexName(species, name, ALTERNATIVE_NAME_COST_FACTOR)),
-    ...species.formerNames.map(name => indexName(species, name, FORMER_NAME_COST_FACTOR)),
-  ];
-}
-
-function indexWords(names: IndexedName[]): IndexedWord[] {
+function indexWords(): IndexedWord[] {
   const wordsByText = new Map<string, IndexedWord>();
-  for (const name of names) {
-    for (const text of name.words) {
-      const word = wordsByText.get(text);
-      if (word) word.names.push(name);
-      else wordsByText.set(text, { ...createSearchWord(text), names: [name] });
-    }
+  const addWord = (text: string, name: IndexedName) => {
+    const word = wordsByText.get(text);
+    if (word) word.names.push(name);
+    else wordsByText.set(text, { text, characterMask: getCharacterMask(text), names: [name] });
+  };
+
+  for (const name of getIndexedNames()) {
+    name.words.forEach(text => addWord(text, name));
+    // A display name is also one word, so that a typo without spaces ("alovera") matches.
+    if (name.name === name.species.commonNames[0]) addWord(name.joinedWords, name);
   }
   return [...wordsByText.values()];
 }
 
-/** Builds the index on first use, to keep it out of app startup. */
-export function getSearchIndex(): SearchIndex {
-  if (!searchIndex) {
-    const names = SPECIES_CATALOG.flatMap(indexSpeciesNames);
-    searchIndex = { names, words: indexWords(names) };
-  }
-  return searchIndex;
+/** Built on first use, to keep it out of app startup. */
+export function getIndexedNames(): IndexedName[] {
+  indexedNames ??= indexNames();
+  return indexedNames;
+}
+
+/** Built by the first query with a typo or a second word, so that no keystroke builds both. */
+export function getIndexedWords(): IndexedWord[] {
+  indexedWords ??= indexWords();
+  return indexedWords;
 }

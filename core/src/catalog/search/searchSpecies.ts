@@ -2,11 +2,7 @@ import { PLANT_TYPES } from '../../plant';
 import type { Species } from '../species.types';
 import { SPECIES_CATALOG } from '../speciesCatalog';
 import { findPhraseMatches, findWordMatches, type NameMatch } from './nameMatching';
-import { splitWords } from './searchWords';
-
-/** Bound the work of one keystroke. Both exceed the longest name in the catalog. */
-const MAX_QUERY_LENGTH = 100;
-const MAX_QUERY_WORD_COUNT = 8;
+import { splitQuery } from './searchWords';
 
 export interface SpeciesMatch {
   species: Species;
@@ -31,7 +27,8 @@ function rankMatches(matches: NameMatch[]): SpeciesMatch[] {
 }
 
 function searchAsTyped(words: string[]): SpeciesMatch[] {
-  return rankMatches([...findPhraseMatches(words), ...findWordMatches(words, 0)]);
+  const wordMatches = words.length > 1 ? findWordMatches(words, 0) : [];
+  return rankMatches([...findPhraseMatches(words), ...wordMatches]);
 }
 
 function searchByPlantType(words: string[]): SpeciesMatch[] {
@@ -76,7 +73,7 @@ const SEARCH_STRATEGIES = [
 
 /** Returns each matching species once, best match first. A blank `query` matches nothing. */
 export function searchSpecies(query: string): SpeciesMatch[] {
-  const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
+  const words = splitQuery(query);
   if (words.length === 0) return [];
 
   for (const search of SEARCH_STRATEGIES) {

@@ -4,6 +4,7 @@ import { foldText } from '../../text';
 const GENERIC_WORDS = [
   'a',
   'and',
+  'common',
   'houseplant',
   'indoor',
   'my',
@@ -17,10 +18,27 @@ const GENERIC_WORDS = [
   'x',
 ];
 
-const SEPARATORS = /[ !&*+/:;?×]+/;
+/** Frequent spellings that exceed the typo limit, and offensive names that are never displayed. */
+const QUERY_REPLACEMENTS = [
+  { pattern: /\b(dais|lil|pans|strawberr)ies?\b/, replacement: '$1y' },
+  { pattern: /\btounge/, replacement: 'tongue' },
+  { pattern: /\bwandering j\w*/, replacement: 'wandering dude' },
+  { pattern: /\bkaff?ir lily/, replacement: 'natal lily' },
+];
 
-export function splitWords(text: string): string[] {
-  return foldText(text).split(SEPARATORS).filter(Boolean);
+/** Digits and Latin letters, including those that `foldText` cannot reduce to ASCII. */
+const WORD = /[0-9a-z\u00F8-\u024F]+/g;
+
+/** Bound the work of one keystroke. Both exceed the longest name in the catalog. */
+const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_WORD_COUNT = 8;
+
+export function splitQuery(query: string): string[] {
+  let text = foldText(query.trim().slice(0, MAX_QUERY_LENGTH));
+  for (const { pattern, replacement } of QUERY_REPLACEMENTS) {
+    text = text.replace(pattern, replacement);
+  }
+  return text.match(WORD)?.slice(0, MAX_QUERY_WORD_COUNT) ?? [];
 }
 
 export function removeGenericWords(words: string[]): string[] {

@@ -1,5 +1,9 @@
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
-const MIN_LENGTH_FOR_TWO_TYPOS = 7;
+const MIN_LENGTH_FOR_TWO_TYPOS = 8;
+/** A shorter word with a typo must be complete: "peony" is not the start of "ponytail". */
+const MIN_LENGTH_FOR_PREFIX_TYPO = 6;
+
+const CHARACTER_MASK_BIT_COUNT = 30;
 
 export interface SearchWord {
   text: string;
@@ -7,12 +11,12 @@ export interface SearchWord {
   characterMask: number;
 }
 
-export function createSearchWord(text: string): SearchWord {
+export function getCharacterMask(text: string): number {
   let characterMask = 0;
   for (let index = 0; index < text.length; index++) {
-    characterMask |= 1 << (text.charCodeAt(index) % 30);
+    characterMask |= 1 << (text.charCodeAt(index) % CHARACTER_MASK_BIT_COUNT);
   }
-  return { text, characterMask };
+  return characterMask;
 }
 
 /** Short words get fewer typos, because they would match almost anything. */
@@ -47,12 +51,19 @@ export function filterWordsByPrefix<Word extends SearchWord>(
   maxTypoCount: number,
 ): Word[] {
   const typoCount = Math.min(maxTypoCount, getAllowedTypoCount(prefix));
-  const { characterMask } = createSearchWord(prefix);
+  const characterMask = getCharacterMask(prefix);
+  const maxLengthWithTypos =
+    prefix.length < MIN_LENGTH_FOR_PREFIX_TYPO ? prefix.length + 1 : Infinity;
 
   return words.filter(word => {
     // Each typo accounts for at most one character of `prefix` that `word` lacks.
     let missingMask = characterMask & ~word.characterMask;
     for (let count = 0; count < typoCount; count++) missingMask &= missingMask - 1;
-    return missingMask === 0 && isPrefixWithTypos(prefix, word.text, typoCount);
+    if (missingMask !== 0) return false;
+    return isPrefixWithTypos(
+      prefix,
+      word.text,
+      word.text.length > maxLengthWithTypos ? 0 : typoCount,
+    );
   });
 }
