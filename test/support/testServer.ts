@@ -3,11 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createLogger } from '../../backend/src/app/logger';
+import { createAdapters } from '../../backend/src/app/adapters';
 import { parseSettings, type Settings } from '../../backend/src/app/settings';
 import { type ServerOptions, startServer } from '../../backend/src/app/startServer';
-import { createSmtpMailer } from '../../backend/src/mail/smtpMailer';
-import { createDiskMediaStore } from '../../backend/src/media/diskMediaStore';
 import { startFakeServices } from '../../dev/server/fakes/fakeServices';
 import { createTestDatabase } from './testDatabase';
 
@@ -51,10 +49,7 @@ export async function startTestInstance(resources: TestResources, options: TestS
   const server = await startServer(
     {
       ...fakes.identityProvider.clients,
-      logger: createLogger(settings.LOG_LEVEL),
-      mailer: createSmtpMailer(settings),
-      mediaStore: createDiskMediaStore(settings.MEDIA_DIRECTORY),
-      canIdentify: () => false,
+      ...createAdapters(settings),
       ...options,
       settings,
     },

@@ -7,6 +7,7 @@ import { createAuthRouter } from '../auth/auth.routes';
 import { createHealthRouter } from '../health/health.routes';
 import { handleError, rejectUnknownRoute } from '../http/errorHandler';
 import { createMediaRouter } from '../media/media.routes';
+import { createReferencePhotoRouter } from '../reference-photos';
 import { createSyncRouter } from '../sync/sync.routes';
 import type { AppDependencies } from './dependencies';
 import { createRequestLogger } from './logger';
@@ -21,6 +22,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
 
   app.use(createHealthRouter(dependencies));
+  app.use(createReferencePhotoRouter(settings.REFERENCE_PHOTO_DIRECTORY));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createDeletionPageRouter(dependencies));

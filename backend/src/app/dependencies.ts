@@ -4,6 +4,7 @@ import type { DataSource } from 'typeorm';
 import type { IdentityProviders } from '../auth/providers/providerSettings';
 import type { Mailer } from '../mail/mailer';
 import type { MediaStore } from '../media/mediaStore';
+import type { ReferencePhotoService } from '../reference-photos';
 import type { Settings } from './settings';
 
 export interface ServerContext {
@@ -16,5 +17,6 @@ export interface ServerContext {
 export interface AppDependencies extends ServerContext, IdentityProviders {
   mailer: Mailer;
   mediaStore: MediaStore;
+  referencePhotos: ReferencePhotoService;
   canIdentify: () => boolean;
 }

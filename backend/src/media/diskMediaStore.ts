@@ -1,3 +1,4 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -5,6 +6,10 @@ import type { MediaStore } from './mediaStore';
 
 /** Stores each file as `<rootDirectory>/<accountId>/<fileName>`. Callers validate `fileName`. */
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
+  // Fails at start-up, not at the first upload, if the directory is not writable.
+  mkdirSync(rootDirectory, { recursive: true });
+  accessSync(rootDirectory, constants.W_OK);
+
   const resolvePath = (...segments: string[]) => path.join(rootDirectory, ...segments);
 
   return {
