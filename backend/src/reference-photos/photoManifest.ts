@@ -10,10 +10,15 @@ export const PHOTO_SUBDIRECTORY = 'photos';
 
 const MANIFEST_FILE_NAME = 'photos.tsv';
 
+/** The router serves only the photo subdirectory, and no path segment that starts with a dot. */
+function isServedPath(file: string): boolean {
+  return file.startsWith(`${PHOTO_SUBDIRECTORY}/`) && !file.includes('/.');
+}
+
 const manifestRowSchema = z.object({
   scientific_name: z.string(),
   /** Relative to the manifest, with forward slashes. */
-  file: z.string().trim(),
+  file: z.string().trim().refine(isServedPath),
   /** Empty where the license requires no attribution and the author is unknown. */
   author: z.string().trim(),
   licence: z.string().trim().min(1),

@@ -1,15 +1,10 @@
-import { readdir } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { findSpeciesByScientificName, type PhotoCredit } from '@sunsill/core';
 
 import { ignoreMissingFile } from './missingFile';
-import {
-  getManifestVersion,
-  type ManifestRow,
-  PHOTO_SUBDIRECTORY,
-  readManifest,
-} from './photoManifest';
+import { getManifestVersion, type ManifestRow, readManifest } from './photoManifest';
 
 export const REFERENCE_PHOTO_ROUTE = '/reference-photos';
 export const PHOTOS_PER_SPECIES = 3;
@@ -25,7 +20,8 @@ export interface ReferencePhotoService {
   listPhotos(speciesId: string): Promise<ReferencePhoto[]>;
 }
 
-type PhotoIndex = Map<string, ReferencePhoto[]>;
+/** Keyed by `speciesId`. */
+type ManifestIndex = Map<string, ManifestRow[]>;
 
 function convertToPhoto(row: ManifestRow): ReferencePhoto {
   const pathSegments = row.file.split('/').slice(1).map(encodeURIComponent);
@@ -35,47 +31,43 @@ function convertToPhoto(row: ManifestRow): ReferencePhoto {
   };
 }
 
-/** Returns one manifest row for each file that exists in the photo subdirectory. */
-async function readAvailableRows(directory: string): Promise<ManifestRow[]> {
-  const rows = await readManifest(directory);
-  const photoDirectory = path.join(directory, PHOTO_SUBDIRECTORY);
-  const entries = await readdir(photoDirectory, { recursive: true }).catch(ignoreMissingFile);
-  const files = new Set(
-    entries?.map(entry => [PHOTO_SUBDIRECTORY, ...entry.split(path.sep)].join('/')),
-  );
-  const rowsByFile = new Map(rows.map(row => [row.file, row]));
-  return [...rowsByFile.values()].filter(row => files.has(row.file));
-}
-
-function indexPhotos(rows: ManifestRow[]): PhotoIndex {
-  const index: PhotoIndex = new Map();
-  const addPhoto = (scientificName: string, row: ManifestRow) => {
+function indexRows(rows: ManifestRow[]): ManifestIndex {
+  const index: ManifestIndex = new Map();
+  const addRow = (scientificName: string, row: ManifestRow) => {
     const species = findSpeciesByScientificName(scientificName);
     if (!species) return;
-    const photos = index.get(species.speciesId) ?? [];
-    const photo = convertToPhoto(row);
-    if (photos.length < PHOTOS_PER_SPECIES && !photos.some(({ url }) => url === photo.url)) {
-      index.set(species.speciesId, [...photos, photo]);
-    }
+    const speciesRows = index.get(species.speciesId) ?? [];
+    if (!speciesRows.some(({ file }) => file === row.file)) speciesRows.push(row);
+    index.set(species.speciesId, speciesRows);
   };
 
-  for (const row of rows) addPhoto(row.scientific_name, row);
+  for (const row of rows) addRow(row.scientific_name, row);
   // A genus entry with too few photos of its own also shows those of its species.
   for (const row of rows) {
     const currentName = findSpeciesByScientificName(row.scientific_name)?.scientificName;
     const [genus = ''] = (currentName ?? row.scientific_name).split(' ');
-    addPhoto(genus, row);
+    addRow(genus, row);
   }
   return index;
 }
 
+async function listExistingPhotos(directory: string, rows: ManifestRow[]) {
+  const photos: ReferencePhoto[] = [];
+  for (const row of rows) {
+    const stats = await stat(path.join(directory, row.file)).catch(ignoreMissingFile);
+    if (stats?.isFile()) photos.push(convertToPhoto(row));
+    if (photos.length === PHOTOS_PER_SPECIES) break;
+  }
+  return photos;
+}
+
 /** Reloads `directory` whenever its manifest changes. A missing `directory` has no photos. */
 export function createReferencePhotoService(directory: string): ReferencePhotoService {
-  let cache: { version: string; index: Promise<PhotoIndex> } | undefined;
+  let cache: { version: string; index: Promise<ManifestIndex> } | undefined;
 
-  async function loadIndex(): Promise<PhotoIndex> {
+  async function loadIndex(): Promise<ManifestIndex> {
     try {
-      return indexPhotos(await readAvailableRows(directory));
+      return indexRows(await readManifest(directory));
     } catch (error) {
       cache = undefined;
       throw error;
@@ -86,7 +78,7 @@ export function createReferencePhotoService(directory: string): ReferencePhotoSe
     async listPhotos(speciesId) {
       const version = await getManifestVersion(directory);
       if (cache?.version !== version) cache = { version, index: loadIndex() };
-      return (await cache.index).get(speciesId) ?? [];
+      return listExistingPhotos(directory, (await cache.index).get(speciesId) ?? []);
     },
   };
 }
