@@ -22,9 +22,17 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
+  const colors = useColors();
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.backdrop }]}
+    />
   );
 }
 
