@@ -36,26 +36,26 @@ export function prefillDetails(profile: SpeciesProfile, sources: SuggestionSourc
 }
 
 /** Refreshes the suggested values from `profile` and keeps the overridden ones. */
-export function changeSpecies(
-  details: PlantDetails,
+export function changeSpecies<Details extends PlantDetails>(
+  details: Details,
   profile: SpeciesProfile,
   sources: SuggestionSources,
-): PlantDetails {
+): Details {
   // Without a species, the profile's plant type is itself the user's latest choice.
   const overriddenFields = details.overriddenFields.filter(
     field => field !== 'plantType' || profile.speciesId !== null,
   );
   const overrides = Object.fromEntries(overriddenFields.map(field => [field, details[field]]));
-  return { ...prefillDetails(profile, sources), ...overrides, overriddenFields };
+  return { ...details, ...prefillDetails(profile, sources), ...overrides, overriddenFields };
 }
 
 /** Sets `field` as the user's own value. Setting the suggested value removes the override. */
-export function setSuggestedField<Field extends SuggestedField>(
-  details: PlantDetails,
+export function setSuggestedField<Details extends PlantDetails, Field extends SuggestedField>(
+  details: Details,
   field: Field,
   value: SuggestedValues[Field],
   sources: SuggestionSources,
-): PlantDetails {
+): Details {
   const edited = { ...details, [field]: value };
   if (field === 'plantType' && details.speciesId === null) {
     return changeSpecies(details, deriveProfile(edited), sources);

@@ -1,5 +1,6 @@
 export { CareSummary } from './components/CareSummary';
 export { PetSafetyBadge } from './components/PetSafetyBadge';
 export { PetSafetyDetails } from './components/PetSafetyDetails';
+export { TraitRow } from './components/TraitRow';
 export { describePetSafety } from './describePetSafety';
 export { describeTrait, type Trait, TRAIT_VALUES, type TraitDisplay } from './traits';

@@ -1,9 +1,64 @@
-import { Header, Screen, ScrollContent } from '../../../shared/ui';
+import type { SpeciesProfile } from '@sunsill/core';
+import { useState } from 'react';
 
-export function PlantFormScreen() {
+import { useServices } from '../../../shared/hooks';
+import {
+  createOpenPlantAction,
+  type ScreenProps,
+  useAppNavigation,
+} from '../../../shared/navigation';
+import { selectMemberships, selectRecord, useAppDispatch, useAppSelector } from '../../../store';
+import { PlantForm } from '../components/PlantForm';
+import { createFormValues, createNewPlantValues } from '../initialValues';
+import { addPlant, updatePlant } from '../plantForm.thunks';
+
+function NewPlantForm({
+  profile,
+  photoFileName,
+}: {
+  profile: SpeciesProfile;
+  photoFileName?: string;
+}) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const [plantId] = useState(useServices().createId);
   return (
-    <Screen header={<Header title="PlantForm" hasBackButton />}>
-      <ScrollContent />
-    </Screen>
+    <PlantForm
+      initialValues={createNewPlantValues(profile, photoFileName)}
+      profile={profile}
+      onSave={submission => dispatch(addPlant(plantId, submission))}
+      onSaved={() => navigation.dispatch(createOpenPlantAction(plantId))}
+    />
+  );
+}
+
+function EditPlantForm({ plantId, profile }: { plantId: string; profile?: SpeciesProfile }) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  // Captured on mount: the submission is compared with these, not with later synced versions.
+  const [storedPlant] = useState(useAppSelector(state => selectRecord(state, 'plant', plantId)));
+  const [memberships] = useState(useAppSelector(selectMemberships));
+  if (!storedPlant) return null;
+
+  const collectionIds = memberships
+    .filter(membership => membership.plantId === plantId)
+    .map(({ collectionId }) => collectionId);
+  const initialValues = createFormValues(storedPlant, collectionIds);
+  return (
+    <PlantForm
+      initialValues={initialValues}
+      storedPlant={storedPlant}
+      profile={profile}
+      onSave={submission => dispatch(updatePlant(plantId, initialValues, submission))}
+      onSaved={navigation.goBack}
+    />
+  );
+}
+
+export function PlantFormScreen({ route: { params } }: ScreenProps<'PlantForm'>) {
+  return params.plantId === undefined ? (
+    <NewPlantForm {...params} />
+  ) : (
+    <EditPlantForm {...params} />
   );
 }

@@ -1,0 +1,35 @@
+import {
+  getSuggestedValues,
+  setSuggestedField,
+  type SuggestedField,
+  type SuggestedValues,
+} from '@sunsill/core';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import type { PlantFormValues } from '../plantForm.schema';
+import { SUGGESTION_SOURCES } from '../suggestionSources';
+
+/** A form field that follows the species until the user overrides it. */
+export function useSuggestedField<Field extends SuggestedField>(field: Field) {
+  const form = useFormContext<PlantFormValues>();
+  const plant = useWatch({ control: form.control, name: 'plant' });
+  const suggestedValue = getSuggestedValues(plant, SUGGESTION_SOURCES)[field];
+
+  function setValue(value: SuggestedValues[Field]) {
+    const editedPlant = setSuggestedField(
+      form.getValues('plant'),
+      field,
+      value,
+      SUGGESTION_SOURCES,
+    );
+    form.setValue('plant', editedPlant, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return {
+    plant,
+    suggestedValue,
+    isOverridden: plant.overriddenFields.includes(field),
+    setValue,
+    restoreSuggestion: () => setValue(suggestedValue),
+  };
+}
