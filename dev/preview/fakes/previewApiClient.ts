@@ -2,6 +2,7 @@ import { createApiClient } from '@sunsill/mobile/src/api/client';
 import { AxiosError, type AxiosInstance } from 'axios';
 
 import { createObservable } from '../createObservable';
+import { isSampleIdentifierOn, sampleIdentifierAdapter } from '../samples/sampleIdentifier';
 import { SERVER_URL } from '../serverUrl';
 
 export const isOffline = createObservable('preview.isOffline', false);
@@ -11,7 +12,8 @@ export function createPreviewApiClient(): AxiosInstance {
   const client = createApiClient(SERVER_URL);
   client.interceptors.request.use(config => {
     if (isOffline.getValue()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-    return config;
+    const usesSamples = config.url === '/identify' && isSampleIdentifierOn.getValue();
+    return usesSamples ? { ...config, adapter: sampleIdentifierAdapter } : config;
   });
   return client;
 }

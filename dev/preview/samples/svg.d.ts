@@ -1,0 +1,4 @@
+declare module '*.svg' {
+  const asset: { uri: string };
+  export default asset;
+}
