@@ -1,5 +1,8 @@
 import type { Services } from '@sunsill/mobile/src/platform/Services';
 
+import { browserTokenStore } from './account/browserTokenStore';
+import { createFakeIdentityProviders } from './account/fakeIdentityProviders';
+import { watchMailbox } from './account/mailbox';
 import { openBrowserDatabase } from './fakes/browserDatabase';
 import { BrowserDateTimeDialog } from './fakes/BrowserDateTimeDialog';
 import { browserDevice } from './fakes/browserDevice';
@@ -11,14 +14,17 @@ import { createPreviewApiClient } from './fakes/previewApiClient';
 import { previewReminderScheduler } from './reminders/previewReminderScheduler';
 
 export async function createPreviewServices(): Promise<Services> {
+  const apiClient = createPreviewApiClient();
+  watchMailbox(apiClient);
   return {
-    apiClient: createPreviewApiClient(),
+    apiClient,
     clock: fakeClock,
     createId: () => crypto.randomUUID(),
     database: await openBrowserDatabase(),
     DateTimeDialog: BrowserDateTimeDialog,
     device: browserDevice,
     fileStore: await openBrowserFileStore(),
+    identityProviders: createFakeIdentityProviders(apiClient),
     imageResizer: browserImageResizer,
     keyValueStore: {
       getItem: async key => localStorage.getItem(key),
@@ -26,5 +32,6 @@ export async function createPreviewServices(): Promise<Services> {
     },
     photoPicker: browserPhotoPicker,
     reminderScheduler: previewReminderScheduler,
+    tokenStore: browserTokenStore,
   };
 }

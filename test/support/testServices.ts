@@ -5,6 +5,7 @@ import { commitEdits, createAppStore, loadAppData } from '@sunsill/mobile/src/st
 
 import { createFakeClock } from '../fakes/fakeClock';
 import { InMemoryReminderScheduler } from '../fakes/InMemoryReminderScheduler';
+import { createMemoryTokenStore } from '../fakes/memoryTokenStore';
 import { openNodeDatabase } from '../fakes/nodeDatabase';
 import { createNodeFileStore, createNodeImageResizer } from '../fakes/nodeFiles';
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -43,10 +44,12 @@ export function createTestServices(
       hideSplashScreen: () => undefined,
     },
     fileStore: createNodeFileStore(documentsDirectory),
+    identityProviders: [],
     imageResizer: createNodeImageResizer(documentsDirectory),
     keyValueStore: createMemoryKeyValueStore(),
     photoPicker: { pickPhoto: async () => ({ status: 'canceled' }) },
     reminderScheduler: new InMemoryReminderScheduler(),
+    tokenStore: createMemoryTokenStore(),
     ...overrides,
   };
 }

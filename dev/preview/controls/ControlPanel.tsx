@@ -1,3 +1,4 @@
+import { MailboxPanel } from '../account/MailboxPanel';
 import { isCameraDenied } from '../fakes/browserPhotoPicker';
 import { isOffline } from '../fakes/previewApiClient';
 import { ReminderTray } from '../reminders/ReminderTray';
@@ -13,6 +14,7 @@ export function ControlPanel() {
         <Toggle label="Airplane mode" observable={isOffline} />
         <Toggle label="Deny camera access" observable={isCameraDenied} />
       </section>
+      <MailboxPanel />
       <ReminderTray />
     </aside>
   );
