@@ -1,2 +1,3 @@
+export { JournalTimeline } from './components/JournalTimeline';
 export { JournalEntryScreen } from './pages/JournalEntryScreen';
 export { JournalPhotosScreen } from './pages/JournalPhotosScreen';

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../../shared/navigation';
+import { spacing } from '../../../shared/theme';
+import { Banner, Button, Column, SectionHeading, useContentPadding } from '../../../shared/ui';
+import { useJournalEntries } from '../hooks/useJournalEntries';
+import { JournalErrorBanner } from './JournalErrorBanner';
+import { TimelineRow } from './TimelineRow';
+
+interface JournalTimelineProps {
+  plantId: string;
+  /** Scrolls above the timeline: a virtualized list cannot be nested in a scroll view. */
+  children: ReactNode;
+}
+
+export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
+  const { t } = useTranslation('journal');
+  const navigation = useAppNavigation();
+  const padding = useContentPadding();
+  const { entries, hasFailed, loadNextPage } = useJournalEntries(plantId);
+
+  const addButton = (
+    <Button
+      isCompact
+      icon="plus"
+      title={t('timeline.add')}
+      onPress={() => navigation.navigate('JournalEntry', { plantId })}
+    />
+  );
+  const header = (
+    <Column gap="md" style={styles.header}>
+      {children}
+      <View style={styles.heading}>
+        <SectionHeading title={t('timeline.title')} action={addButton} />
+      </View>
+      {hasFailed && <JournalErrorBanner />}
+      {entries?.length === 0 && (
+        <Banner
+          icon="leaf"
+          color="safe"
+          title={t('timeline.emptyTitle')}
+          message={t('timeline.emptyMessage')}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item, index }) => (
+        <TimelineRow entry={item} isFirst={index === 0} isLast={index + 1 === entries?.length} />
+      )}
+      ListHeaderComponent={header}
+      contentContainerStyle={padding}
+      // The default would scroll a new first entry out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  heading: { paddingLeft: spacing.xs, paddingTop: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+
+import {
+  type RootState,
+  selectCollections,
+  selectDeviceSettings,
+  selectMemberships,
+  selectPlants,
+  selectRooms,
+} from '../../store';
+import { filterPlants } from './plantSearch';
+import { groupByCollection, groupByRoom, type PlantSection, sortByNickname } from './plantSections';
+
+const selectSortedPlants = createSelector([selectPlants], sortByNickname);
+
+/** The plants that match the search query, grouped as the device settings specify. */
+export const selectPlantSections = createSelector(
+  [
+    selectSortedPlants,
+    selectRooms,
+    selectCollections,
+    selectMemberships,
+    (state: RootState) => selectDeviceSettings(state).shelfGrouping,
+    (_state: RootState, query: string) => query,
+  ],
+  (sortedPlants, rooms, collections, memberships, grouping, query): PlantSection[] => {
+    const plants = filterPlants(sortedPlants, query);
+    if (grouping === 'room') return groupByRoom(plants, rooms);
+    if (grouping === 'collection') return groupByCollection(plants, collections, memberships);
+    return [{ group: null, plants }];
+  },
+  // The default cache would retain one result for every query typed.
+  { memoize: lruMemoize },
+);
