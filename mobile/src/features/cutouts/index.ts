@@ -1,1 +1,2 @@
+export { CutoutBanner } from './components/CutoutBanner';
 export { requestCutout } from './cutouts.thunks';

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { findSpeciesById, foldText, type Plant, type Species } from '@sunsill/core';
+import { findPlantSpecies, foldText, type Plant, type Species } from '@sunsill/core';
 
 /** Removes the spaces within each name, so that "snakeplant" matches "snake plant". */
 function createSearchText(names: (string | null)[]): string {
@@ -11,7 +11,7 @@ const getSpeciesSearchText = weakMapMemoize((species: Species) =>
 );
 
 const getPlantSearchText = weakMapMemoize((plant: Plant) => {
-  const species = plant.speciesId === null ? undefined : findSpeciesById(plant.speciesId);
+  const species = findPlantSpecies(plant);
   const text = createSearchText([plant.nickname, plant.commonName, plant.scientificName]);
   return species ? `${text} ${getSpeciesSearchText(species)}` : text;
 });

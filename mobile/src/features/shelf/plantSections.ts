@@ -1,27 +1,9 @@
-import { foldText, type Group, groupBy, type Membership, type Plant } from '@sunsill/core';
+import { type Group, groupBy, type Membership, type Plant } from '@sunsill/core';
 
 export interface PlantSection {
   /** Null for the plants that belong to no group. */
   group: Group | null;
   plants: Plant[];
-}
-
-const SORT_KEY_DIGIT_COUNT = 8;
-
-/** Pads numbers, so that "Cutting 2" precedes "Cutting 10". */
-function getSortKey({ nickname, id }: Plant): string {
-  const name = foldText(nickname).replace(/\d+/g, digits =>
-    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
-  );
-  return `${name}\n${id}`;
-}
-
-/** Compares precomputed keys: `localeCompare` is a slow native call on Hermes. */
-export function sortByNickname(plants: Plant[]): Plant[] {
-  return plants
-    .map(plant => ({ plant, sortKey: getSortKey(plant) }))
-    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
-    .map(({ plant }) => plant);
 }
 
 /** Omits empty sections. A group id that is not in `groups` is deleted or not yet synced. */

@@ -5,18 +5,16 @@ import {
   selectCollections,
   selectDeviceSettings,
   selectMemberships,
-  selectPlants,
+  selectPlantsByName,
   selectRooms,
 } from '../../store';
 import { filterPlants } from './plantSearch';
-import { groupByCollection, groupByRoom, type PlantSection, sortByNickname } from './plantSections';
-
-const selectSortedPlants = createSelector([selectPlants], sortByNickname);
+import { groupByCollection, groupByRoom, type PlantSection } from './plantSections';
 
 /** The plants that match the search query, grouped as the device settings specify. */
 export const selectPlantSections = createSelector(
   [
-    selectSortedPlants,
+    selectPlantsByName,
     selectRooms,
     selectCollections,
     selectMemberships,

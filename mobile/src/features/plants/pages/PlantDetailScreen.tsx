@@ -1,9 +1,53 @@
-import { Header, Screen, ScrollContent } from '../../../shared/ui';
+import { useTranslation } from 'react-i18next';
 
-export function PlantDetailScreen() {
+import type { ScreenProps } from '../../../shared/navigation';
+import { Header, IconButton, Screen, SectionTile } from '../../../shared/ui';
+import { selectRecord, useAppSelector } from '../../../store';
+import { CutoutBanner } from '../../cutouts';
+import { JournalTimeline } from '../../journal';
+import { PlantCareSection } from '../../schedules';
+import { CareSummary, PetSafetyDetails } from '../../species';
+import { DeletedPlantNotice } from '../components/DeletedPlantNotice';
+import { PlantFactsTile } from '../components/PlantFactsTile';
+import { PlantHero } from '../components/PlantHero';
+import { useDeletePlant } from '../hooks/useDeletePlant';
+
+export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetail'>) {
+  const { plantId } = route.params;
+  const { t } = useTranslation('plants');
+  const plant = useAppSelector(state => selectRecord(state, 'plant', plantId));
+  const [deletePlant, isDeleting] = useDeletePlant();
+
+  if (!plant) return isDeleting ? null : <DeletedPlantNotice />;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="pencil-outline"
+        label={t('edit')}
+        onPress={() => navigation.navigate('PlantForm', { plantId })}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        label={t('delete.button')}
+        isDisabled={isDeleting}
+        onPress={() => deletePlant(plant)}
+      />
+    </>
+  );
+
   return (
-    <Screen header={<Header title="PlantDetail" hasBackButton />}>
-      <ScrollContent />
+    <Screen header={<Header hasBackButton title={plant.nickname} actions={actions} />}>
+      <JournalTimeline key={plantId} plantId={plantId}>
+        <PlantHero plant={plant} />
+        <CutoutBanner plant={plant} />
+        <SectionTile title={t('careBasics')}>
+          <CareSummary plant={plant} />
+          <PetSafetyDetails plant={plant} />
+        </SectionTile>
+        <PlantCareSection plantId={plantId} />
+        <PlantFactsTile plant={plant} />
+      </JournalTimeline>
     </Screen>
   );
 }
