@@ -1,34 +1,20 @@
-import { type Day, JOURNAL_KINDS } from '@sunsill/core';
+import type { Day } from '@sunsill/core';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup, Column, DateTimeField, Field, Tile } from '../../../shared/ui';
-import { JOURNAL_KIND_ICONS } from '../journal.constants';
+import { Column, DateTimeField, Tile } from '../../../shared/ui';
 import type { JournalDraft } from '../journalDraft.schema';
 import { EntryPhotoField } from './EntryPhotoField';
+import { KindField } from './KindField';
 import { NoteField } from './NoteField';
 
 export function EntryFields({ control, today }: { control: Control<JournalDraft>; today: Day }) {
   const { t } = useTranslation('journal');
-  const kind = useController({ control, name: 'kind' });
   const occurredOn = useController({ control, name: 'occurredOn' });
-  const kindOptions = JOURNAL_KINDS.map(value => ({
-    value,
-    title: t(`kinds.${value}`),
-    icon: JOURNAL_KIND_ICONS[value].name,
-  }));
-
   return (
     <Tile>
       <Column gap="lg">
-        <Field label={t('form.kind')}>
-          <ChipGroup
-            label={t('form.kind')}
-            options={kindOptions}
-            value={kind.field.value}
-            onChange={kind.field.onChange}
-          />
-        </Field>
+        <KindField control={control} />
         <DateTimeField
           mode="date"
           label={t('form.date')}

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { JournalEntry } from '@sunsill/core';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,9 @@ import { Banner, Button, Column, SectionHeading, useContentPadding } from '../..
 import { useJournalEntries } from '../hooks/useJournalEntries';
 import { JournalErrorBanner } from './JournalErrorBanner';
 import { TimelineRow } from './TimelineRow';
+
+/** The distance above the first entry that keeps the heading visible. */
+const HEADING_CLEARANCE = 100;
 
 interface JournalTimelineProps {
   plantId: string;
@@ -21,14 +25,17 @@ export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
   const navigation = useAppNavigation();
   const padding = useContentPadding();
   const { entries, hasFailed, loadNextPage } = useJournalEntries(plantId);
+  const listRef = useRef<FlashListRef<JournalEntry>>(null);
+
+  /** Scrolls first, so that the new entry is in view when the form closes. */
+  function openEntryForm() {
+    const offset = (listRef.current?.getFirstItemOffset() ?? 0) - HEADING_CLEARANCE;
+    listRef.current?.scrollToOffset({ offset, animated: true });
+    navigation.navigate('JournalEntry', { plantId });
+  }
 
   const addButton = (
-    <Button
-      isCompact
-      icon="plus"
-      title={t('timeline.add')}
-      onPress={() => navigation.navigate('JournalEntry', { plantId })}
-    />
+    <Button isCompact icon="plus" title={t('timeline.add')} onPress={openEntryForm} />
   );
   const header = (
     <Column gap="md" style={styles.header}>

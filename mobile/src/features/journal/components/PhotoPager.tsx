@@ -25,6 +25,7 @@ export function PhotoPager({ photos, index, width, onPhotoChange }: PhotoPagerPr
   const { t } = useTranslation('journal');
   const listRef = useRef<FlatList<PlantPhoto>>(null);
   const [initialIndex] = useState(index);
+  const [height, setHeight] = useState(0);
   const currentPhoto = photos[index];
 
   function getCaption(photo: PlantPhoto): string {
@@ -56,7 +57,7 @@ export function PhotoPager({ photos, index, width, onPhotoChange }: PhotoPagerPr
             resolution="full"
             fit="contain"
             label={getCaption(item)}
-            style={[styles.photo, { width }]}
+            style={{ width, height }}
           />
         )}
         getItemLayout={(_photos, itemIndex) => ({
@@ -68,6 +69,7 @@ export function PhotoPager({ photos, index, width, onPhotoChange }: PhotoPagerPr
         initialNumToRender={1}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         onScroll={handleScroll}
       />
       <Row gap="md" style={styles.controls}>
@@ -97,6 +99,5 @@ export function PhotoPager({ photos, index, width, onPhotoChange }: PhotoPagerPr
 }
 
 const styles = StyleSheet.create({
-  photo: { height: '100%' },
   controls: { padding: spacing.lg },
 });

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, useColors } from '../../../shared/theme';
 import { Icon } from '../../../shared/ui';
+import { describeTrait } from '../../species';
 
 /** Renders nothing unless the plant is toxic to pets. */
 export function ToxicMark({ plant, style }: { plant: Plant; style?: StyleProp<ViewStyle> }) {
@@ -13,7 +14,7 @@ export function ToxicMark({ plant, style }: { plant: Plant; style?: StyleProp<Vi
       testID="toxic-mark"
       style={[styles.mark, { backgroundColor: colors.tileStart, borderColor: colors.alert }, style]}
     >
-      <Icon name="paw-off" size={14} color="alert" />
+      <Icon name={describeTrait('petSafe', 'toxic').icon} size={14} color="alert" />
     </View>
   );
 }
