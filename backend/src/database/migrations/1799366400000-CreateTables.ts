@@ -55,7 +55,8 @@ export class CreateTables1799366400000 implements MigrationInterface {
         record json NOT NULL,
         PRIMARY KEY (account_id, id, kind)
       );
-      CREATE UNIQUE INDEX records_by_revision ON records (account_id, revision);
+      -- Every revision is positive. The predicate keeps lookups by id off this index.
+      CREATE UNIQUE INDEX records_by_revision ON records (account_id, revision) WHERE revision > 0;
 
       CREATE TABLE media_files (
         account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
