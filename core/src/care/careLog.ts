@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import type { CareAction, CareEvent } from '../records';
+import type { CareAction, CareEvent, Plant } from '../records';
 import { isLive } from './careRecords';
 import { groupBy } from './groupBy';
 
@@ -19,6 +19,14 @@ export function getTaskId({ plantId, type }: TaskTarget): string {
 /** Abbreviates `plantId`, since one notification payload can carry thousands of these keys. */
 export function getOccurrenceKey({ plantId, type, previousCareOn }: Occurrence): string {
   return `${plantId.slice(-PLANT_ID_SUFFIX_LENGTH)}:${type}:${previousCareOn ?? 'first'}`;
+}
+
+export function filterPlantsByOccurrenceKeys(
+  plants: readonly Plant[],
+  occurrenceKeys: readonly string[],
+): Plant[] {
+  const suffixes = new Set(occurrenceKeys.map(key => key.slice(0, PLANT_ID_SUFFIX_LENGTH)));
+  return plants.filter(({ id }) => suffixes.has(id.slice(-PLANT_ID_SUFFIX_LENGTH)));
 }
 
 export function isCompletion(event: CareEvent): event is CareCompletion {

@@ -11,6 +11,7 @@ import {
 } from '../../records';
 import {
   type CareCompletion,
+  filterPlantsByOccurrenceKeys,
   findLatestCompletion,
   findLatestEventDay,
   getDuplicateKey,
@@ -52,8 +53,12 @@ export function createTaskActionEdits(
   action: CareAction,
 ): RecordEdit[] {
   const keys = new Set(occurrenceKeys);
-  const eventsByTaskId = groupEventsByTaskId(records.careEvents);
-  return deriveTasks(records, today)
+  const plants = filterPlantsByOccurrenceKeys(records.plants, occurrenceKeys);
+  const plantIds = new Set(plants.map(({ id }) => id));
+  const careEvents = records.careEvents.filter(({ plantId }) => plantIds.has(plantId));
+  const eventsByTaskId = groupEventsByTaskId(careEvents);
+
+  return deriveTasks({ ...records, plants, careEvents }, today)
     .filter(task => {
       const completion = findLatestCompletion(eventsByTaskId.get(task.id) ?? []);
       return isActionApplicable(action, keys, { task, completion, today });

@@ -3,7 +3,7 @@ import { planReminders, type ReminderPlanOptions } from '@sunsill/core';
 import type { Reminder } from '../../platform/ReminderScheduler';
 import { type RootState, selectRecord, selectTimeZone } from '../../store';
 import { selectHemisphere, selectTasks } from '../care';
-import { formatReminderText } from './reminderText';
+import { createReminderFormatter } from './reminderText';
 
 /** Returns the reminders that should be pending for `state`, with their text. */
 export function buildReminders(
@@ -15,13 +15,15 @@ export function buildReminders(
     timeZone: selectTimeZone(state),
     hemisphere: selectHemisphere(state),
   });
-  const getNickname = (plantId: string) => selectRecord(state, 'plant', plantId)?.nickname ?? '';
+  const formatText = createReminderFormatter(
+    plantId => selectRecord(state, 'plant', plantId)?.nickname ?? '',
+  );
 
   return plan.map(plannedReminder => {
     const { tasks, ...fields } = plannedReminder;
     return {
       ...fields,
-      ...formatReminderText(plannedReminder, getNickname),
+      ...formatText(plannedReminder),
       occurrenceKeys: tasks.map(task => task.occurrenceKey),
     };
   });

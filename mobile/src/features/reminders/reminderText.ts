@@ -1,5 +1,6 @@
 import {
   CARE_TYPES,
+  type CareType,
   countDaysBetween,
   findEarliestDueDay,
   type PlannedReminder,
@@ -10,61 +11,66 @@ import type { Reminder, ReminderLabels } from '../../platform/ReminderScheduler'
 
 const MAX_LISTED_PLANTS = 4;
 
-const t = i18n.getFixedT(null, 'reminders');
-
+type Conjunction = 'and' | 'or';
 type ReminderText = Pick<Reminder, 'title' | 'body'>;
-type NicknameLookup = (plantId: string) => string;
+
+interface TextContext {
+  words: Record<CareType | Conjunction, string>;
+  getNickname: (plantId: string) => string;
+}
 
 /** Hermes has no `Intl.ListFormat`. */
-function formatList(items: string[], conjunction: 'and' | 'or'): string {
+function formatList(items: string[], conjunction: string): string {
   if (items.length < 2) return items.join('');
-  return [items.slice(0, -1).join(', '), t(conjunction), items.at(-1)].join(' ');
+  return [items.slice(0, -1).join(', '), conjunction, items.at(-1)].join(' ');
 }
 
-function listCareNames({ tasks }: PlannedReminder): string[] {
-  const types = CARE_TYPES.filter(type => tasks.some(task => task.type === type));
-  return types.map(type => t(`care.${type}`));
+function listCareNames({ tasks }: PlannedReminder, { words }: TextContext): string[] {
+  return CARE_TYPES.filter(type => tasks.some(task => task.type === type)).map(type => words[type]);
 }
 
-function formatPlantText(reminder: PlannedReminder, nickname: string): ReminderText {
-  const care = formatList(listCareNames(reminder), 'and');
+function formatPlantBody(reminder: PlannedReminder, context: TextContext): string {
+  const care = formatList(listCareNames(reminder, context), context.words.and);
   const dueOn = findEarliestDueDay(reminder.tasks) ?? reminder.day;
   const overdueDayCount = countDaysBetween(dueOn, reminder.day);
-  return {
-    title: t('plant.title', { nickname }),
-    body:
-      overdueDayCount > 0
-        ? t('plant.overdue', { care, count: overdueDayCount })
-        : t('plant.due', { care }),
-  };
+  return overdueDayCount > 0
+    ? i18n.t('reminders:plant.overdue', { care, count: overdueDayCount })
+    : i18n.t('reminders:plant.due', { care });
 }
 
-function formatSummaryText(reminder: PlannedReminder, getNickname: NicknameLookup): ReminderText {
+function formatSummaryText(reminder: PlannedReminder, context: TextContext): ReminderText {
   const plantIds = [...new Set(reminder.tasks.map(task => task.plantId))];
-  const plantCount = plantIds.length;
-  const names = plantIds.slice(0, MAX_LISTED_PLANTS).map(getNickname);
-  if (plantCount > names.length) {
-    names.push(t('summary.unlisted', { plantCount: plantCount - names.length }));
-  }
-  const isRemainder = reminder.kind === 'summary' && reminder.groupId !== null;
+  const names = plantIds.slice(0, MAX_LISTED_PLANTS).map(context.getNickname);
+  const unlistedCount = plantIds.length - names.length;
+  const care = formatList(listCareNames(reminder, context), context.words.or);
+  const titleKey = reminder.kind === 'summary' && reminder.groupId ? 'remainderTitle' : 'title';
   return {
-    title: t(isRemainder ? 'summary.remainderTitle' : 'summary.title', { plantCount }),
-    body: t('summary.due', {
-      care: formatList(listCareNames(reminder), 'or'),
-      names: formatList(names, 'and'),
-    }),
+    title: i18n.t(`reminders:summary.${titleKey}`, { plantCount: plantIds.length }),
+    body:
+      unlistedCount > 0
+        ? i18n.t('reminders:summary.partialList', { care, names: names.join(', '), unlistedCount })
+        : i18n.t('reminders:summary.fullList', {
+            care,
+            names: formatList(names, context.words.and),
+          }),
   };
 }
 
-export function formatReminderText(
-  reminder: PlannedReminder,
-  getNickname: NicknameLookup,
-): ReminderText {
-  return reminder.plantId === null
-    ? formatSummaryText(reminder, getNickname)
-    : formatPlantText(reminder, getNickname(reminder.plantId));
+/** Looks the recurring words up once per plan, since each `t` call is slow on an interpreter. */
+export function createReminderFormatter(getNickname: TextContext['getNickname']) {
+  const context = { words: i18n.t('reminders:words', { returnObjects: true }), getNickname };
+  return (reminder: PlannedReminder): ReminderText => {
+    if (reminder.plantId === null) return formatSummaryText(reminder, context);
+    return {
+      title: i18n.t('reminders:plant.title', { nickname: getNickname(reminder.plantId) }),
+      body: formatPlantBody(reminder, context),
+    };
+  };
 }
 
 export function getReminderLabels(): ReminderLabels {
-  return { channelName: t('channelName'), actionTitles: t('actions', { returnObjects: true }) };
+  return {
+    channelName: i18n.t('reminders:channelName'),
+    actionTitles: i18n.t('reminders:actions', { returnObjects: true }),
+  };
 }

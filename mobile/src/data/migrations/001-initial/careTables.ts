@@ -20,8 +20,9 @@ export const CARE_TABLES = [
     active INTEGER NOT NULL,
     effectiveOn TEXT NOT NULL
   )`,
+  // Clustered by plant, type and day, so that the latest events of a task are on one page.
   `CREATE TABLE careEvents (
-    id TEXT PRIMARY KEY NOT NULL,
+    id TEXT NOT NULL UNIQUE,
     updatedAt INTEGER NOT NULL,
     deletedAt INTEGER,
     plantId TEXT NOT NULL,
@@ -29,9 +30,9 @@ export const CARE_TABLES = [
     action TEXT NOT NULL,
     occurredOn TEXT NOT NULL,
     previousCareOn TEXT,
-    createdAt INTEGER NOT NULL
-  )`,
-  'CREATE INDEX careEventsByPlant ON careEvents (plantId, type, occurredOn)',
+    createdAt INTEGER NOT NULL,
+    PRIMARY KEY (plantId, type, occurredOn, id)
+  ) WITHOUT ROWID`,
   `CREATE TABLE preferences (
     id TEXT PRIMARY KEY NOT NULL,
     updatedAt INTEGER NOT NULL,

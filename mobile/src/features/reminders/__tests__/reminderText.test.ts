@@ -33,3 +33,8 @@ test.each(['{{care}}', '$t(and)', '$& <b>'])('the nickname %s stays text', async
   expect(texts[0]).toBe(`${nickname} needs you: Time to water.`);
   expect(texts.at(-1)).toBe(`2 plants need you: Time to water ${nickname} and Ivy.`);
 });
+
+test('a nickname that equals a later placeholder of a summary stays text', async () => {
+  const texts = await listPendingTexts(['{{unlistedCount}}', ...'BCDEF']);
+  expect(texts.at(-1)).toContain('Time to water {{unlistedCount}}, B, C, D and 2 more.');
+});
