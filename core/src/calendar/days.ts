@@ -2,13 +2,19 @@ import type { Day } from './calendar.schema';
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Formatting dominates the cost of `addDays`, and thousands of tasks share a few due days. */
+const daysByEpochDay = new Map<number, Day>();
+
 /** Returns the number of days from 1970-01-01 to `day`. */
 export function getEpochDay(day: Day): number {
   return Date.parse(day) / MILLISECONDS_PER_DAY;
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return formatUtcDay(Date.parse(day) + dayCount * MILLISECONDS_PER_DAY);
+  const epochDay = getEpochDay(day) + dayCount;
+  const result = daysByEpochDay.get(epochDay) ?? formatUtcDay(epochDay * MILLISECONDS_PER_DAY);
+  daysByEpochDay.set(epochDay, result);
+  return result;
 }
 
 /** The result is negative if `endDay` precedes `startDay`. */

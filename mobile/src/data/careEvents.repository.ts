@@ -36,15 +36,8 @@ export async function readRecentCareEvents(
   );
   const eventsByPlant = Object.fromEntries<CareEvent[]>(plantIds.map(plantId => [plantId, []]));
   for (const event of events) (eventsByPlant[event.plantId] ??= []).push(event);
-  return eventsByPlant;
-}
-
-/** Reads a plant's done and skipped care, one entry per type and day, newest first. */
-export async function readCareHistory(
-  database: Database,
-  plantId: string,
-): Promise<CareCompletion[]> {
-  return listCareHistory(await readRecords(database, 'careEvent', 'WHERE plantId = ?', [plantId]));
+  // Immer skips a frozen object instead of traversing every event in it.
+  return Object.freeze(eventsByPlant);
 }
 
 export function readSameDayCareEvents(

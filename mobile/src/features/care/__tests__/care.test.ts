@@ -4,7 +4,7 @@ import { type CareAction, putRecord } from '@sunsill/core';
 
 import { putPlant, putSchedule } from '../../../../../test/support/editBuilders';
 import { createTestStore } from '../../../../../test/support/testServices';
-import { readCareHistory } from '../../../data/careEvents.repository';
+import { readCareHistory } from '../../../data/careHistory.repository';
 import { commitEdits } from '../../../store';
 import {
   applyTaskAction,
@@ -36,8 +36,8 @@ function applyAction(action: CareAction, task = getTask()) {
   return app.store.dispatch(applyTaskAction([task.occurrenceKey], action));
 }
 
-function readHistory() {
-  return readCareHistory(app.services.database, fern.id);
+async function readHistory() {
+  return (await readCareHistory(app.services.database, fern.id, 10)).entries;
 }
 
 test('a Done leaves the other tasks identical', async () => {
