@@ -4,6 +4,7 @@ import {
   type CareTask,
   type Day,
   getSeasonInterval,
+  listSeasonIntervals,
   type Schedule,
   type ScheduleUsage,
   type Season,
@@ -26,12 +27,12 @@ export function formatCurrentInterval(schedule: Schedule, currentSeason: Season)
   const season = t(`inlineSeason.${currentSeason}`);
   const { intervalDays } = getSeasonInterval(schedule, currentSeason);
   if (intervalDays === null) return t('list.suspended', { season });
-  return schedule.seasonal
-    ? t('list.seasonInterval', { count: intervalDays, season })
-    : t('list.fixedInterval', { count: intervalDays });
+
+  const isFixed = listSeasonIntervals(schedule).every(other => other.intervalDays === intervalDays);
+  return t(isFixed ? 'list.fixedInterval' : 'list.seasonInterval', { count: intervalDays, season });
 }
 
-/** "8 plants" or "8 plants · overridden for 2" */
+/** "8 plants" or "8 plants · 2 overridden" */
 export function formatUsage({ governedCount, overriddenCount }: ScheduleUsage): string {
   const governed = t('list.governed', { count: governedCount });
   return overriddenCount > 0 ? t('list.overridden', { governed, overriddenCount }) : governed;

@@ -21,8 +21,7 @@ export function describeCareResult(
       ? t(`feedback.${type}`, { nickname })
       : t('feedback.skipped', { nickname, activity: t(`activity.${type}`) });
   const nextTask = selectPlantTasks(state, plantId).find(task => task.type === type);
-  if (!nextTask) return summary;
-
-  const day = formatDayCompact(nextTask.dueOn, selectToday(state));
-  return t('feedback.withNextDay', { summary, day });
+  const today = selectToday(state);
+  if (!nextTask || nextTask.dueOn <= today) return summary;
+  return t('feedback.withNextDay', { summary, day: formatDayCompact(nextTask.dueOn, today) });
 }

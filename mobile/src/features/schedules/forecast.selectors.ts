@@ -1,6 +1,7 @@
-import { type CareTask, type Day, getMonthStart } from '@sunsill/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { type CareTask, type Day, getMonthStart, groupBy } from '@sunsill/core';
 
-import type { RootState } from '../../store';
+import { type RootState, selectPlantsByName } from '../../store';
 import { selectMonthForecast } from '../care';
 
 const NO_TASKS: CareTask[] = [];
@@ -9,3 +10,12 @@ const NO_TASKS: CareTask[] = [];
 export function selectDayForecast(state: RootState, day: Day): CareTask[] {
   return selectMonthForecast(state, getMonthStart(day))[day] ?? NO_TASKS;
 }
+
+/** Ordered by plant name. */
+export const selectSortedDayForecast = createSelector(
+  [selectDayForecast, selectPlantsByName],
+  (tasks, plants) => {
+    const tasksByPlantId = groupBy(tasks, task => task.plantId);
+    return plants.flatMap(plant => tasksByPlantId.get(plant.id) ?? []);
+  },
+);

@@ -15,20 +15,23 @@ const DEFAULT_INTERVAL_DAYS: Record<CareType, number> = { water: 7, feed: 21, ro
 
 const scopeIdSchema = scheduleSchema.shape.scopeId;
 
-const fieldsSchema = scheduleSchema
-  .pick({ type: true, scopeKind: true, timeOfDay: true, seasonal: true })
-  .extend({
-    /** One id per scope kind, so that switching the kind and back keeps the selection. */
-    scopeIds: z.object({ plant: scopeIdSchema, collection: scopeIdSchema, all: z.null() }),
-    baseIntervalDays: intervalTextSchema,
-  });
+const targetSchema = scheduleSchema.pick({ type: true, scopeKind: true }).extend({
+  /** One id per scope kind, so that switching the kind and back keeps the selection. */
+  scopeIds: z.object({ plant: scopeIdSchema, collection: scopeIdSchema, all: z.null() }),
+});
 
-export type ScheduleFormValues = z.input<typeof fieldsSchema>;
-export type TargetValues = Pick<ScheduleFormValues, 'type' | 'scopeKind' | 'scopeIds'>;
-type TimingValues = Omit<ScheduleFormValues, keyof TargetValues>;
+const timingSchema = scheduleSchema
+  .pick({ timeOfDay: true, seasonal: true })
+  .extend({ baseIntervalDays: intervalTextSchema });
 
-export function getTarget({ type, scopeKind, scopeIds }: TargetValues): ScheduleTarget {
-  return { type, scopeKind, scopeId: scopeIds[scopeKind] };
+type TargetValues = z.input<typeof targetSchema>;
+type TimingValues = z.input<typeof timingSchema>;
+export type ScheduleFormValues = TargetValues & TimingValues;
+
+/** Returns undefined until the plant or collection is chosen. */
+export function getTarget({ type, scopeKind, scopeIds }: TargetValues): ScheduleTarget | undefined {
+  const scopeId = scopeIds[scopeKind];
+  return scopeKind === 'all' || scopeId !== null ? { type, scopeKind, scopeId } : undefined;
 }
 
 export function createTargetValues({ type, scopeKind, scopeId }: ScheduleTarget): TargetValues {
@@ -49,12 +52,16 @@ export function createTimingValues(
   };
 }
 
-export const scheduleFormSchema = fieldsSchema.transform((values, context): ScheduleDraft => {
-  const { scopeIds, ...fields } = values;
-  const { scopeKind, scopeId } = getTarget(values);
-  if (scopeKind !== 'all' && scopeId === null) {
-    const message = i18n.t(`schedules:picker.${scopeKind}.required`);
-    context.addIssue({ code: 'custom', path: ['scopeIds', scopeKind], message });
-  }
-  return { ...fields, scopeId };
-});
+function requireScope({ scopeKind, scopeIds }: TargetValues, context: z.RefinementCtx) {
+  if (scopeKind === 'all' || scopeIds[scopeKind] !== null) return;
+  const message = i18n.t(`schedules:picker.${scopeKind}.required`);
+  context.addIssue({ code: 'custom', path: ['scopeIds', scopeKind], message });
+}
+
+/** An intersection validates both sides, so an invalid interval does not hide a missing scope. */
+export const scheduleFormSchema = z
+  .intersection(targetSchema.superRefine(requireScope), timingSchema)
+  .transform(({ scopeIds, ...fields }): ScheduleDraft => ({
+    ...fields,
+    scopeId: scopeIds[fields.scopeKind],
+  }));

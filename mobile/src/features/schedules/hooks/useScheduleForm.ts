@@ -3,7 +3,8 @@ import { CARE_TYPES, findSchedule, type Schedule, type ScheduleTarget } from '@s
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { selectPreferences, selectSchedules, useAppSelector } from '../../../store';
+import type { RootRoutes } from '../../../shared/navigation';
+import { selectPreferences, selectRecord, selectSchedules, useAppSelector } from '../../../store';
 import {
   createTargetValues,
   createTimingValues,
@@ -25,7 +26,8 @@ function completeTarget(
 }
 
 /** `existingSchedule` is another schedule with the form's target, which saving would overwrite. */
-export function useScheduleForm(editedSchedule?: Schedule, routeTarget?: Partial<ScheduleTarget>) {
+export function useScheduleForm({ scheduleId, target: routeTarget }: RootRoutes['ScheduleForm']) {
+  const editedSchedule = useAppSelector(state => selectRecord(state, 'schedule', scheduleId));
   const schedules = useAppSelector(selectSchedules);
   const { defaultReminderTime } = useAppSelector(selectPreferences);
 
@@ -45,7 +47,8 @@ export function useScheduleForm(editedSchedule?: Schedule, routeTarget?: Partial
     control,
     name: ['type', 'scopeKind', 'scopeIds'],
   });
-  const targetSchedule = findSchedule(schedules, getTarget({ type, scopeKind, scopeIds }));
+  const target = getTarget({ type, scopeKind, scopeIds });
+  const targetSchedule = target && findSchedule(schedules, target);
 
   // `ScopePickerScreen` returns its selection by replacing the route's target.
   useEffect(() => {
@@ -56,13 +59,14 @@ export function useScheduleForm(editedSchedule?: Schedule, routeTarget?: Partial
 
   // In a new schedule, the fields that the user has left alone follow the selected target.
   useEffect(() => {
-    if (editedSchedule) return;
+    if (scheduleId) return;
     const values = createTimingValues(targetSchedule, type, defaultReminderTime);
     for (const name of TIMING_FIELDS) {
       const { isDirty, isTouched } = getFieldState(name);
       if (!isDirty && !isTouched) resetField(name, { defaultValue: values[name] });
     }
-  }, [defaultReminderTime, editedSchedule, getFieldState, resetField, targetSchedule, type]);
+  }, [defaultReminderTime, getFieldState, resetField, scheduleId, targetSchedule, type]);
 
-  return { form, existingSchedule: targetSchedule === editedSchedule ? undefined : targetSchedule };
+  const existingSchedule = targetSchedule === editedSchedule ? undefined : targetSchedule;
+  return { form, editedSchedule, existingSchedule };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Badge, Button, Header, Screen, ScrollContent } from '../../../shared/ui';
-import { selectRecord, useAppSelector } from '../../../store';
 import { ExistingScheduleBanner } from '../components/form/ExistingScheduleBanner';
 import { ScheduleActions } from '../components/form/ScheduleActions';
 import { TargetFields } from '../components/form/TargetFields';
@@ -16,10 +15,9 @@ import { useScheduleForm } from '../hooks/useScheduleForm';
 const KEYBOARD_OFFSET = 160;
 
 export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleForm'>) {
-  const { scheduleId, target } = route.params;
+  const { scheduleId } = route.params;
   const { t } = useTranslation('schedules');
-  const schedule = useAppSelector(state => selectRecord(state, 'schedule', scheduleId));
-  const { form, existingSchedule } = useScheduleForm(schedule, target);
+  const { form, editedSchedule, existingSchedule } = useScheduleForm(route.params);
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const markSaved = useDiscardGuard(isDirty);
   const saveDraft = useSaveSchedule(scheduleId);
@@ -40,7 +38,9 @@ export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleF
     <Header
       title={t(scheduleId ? 'form.editTitle' : 'form.newTitle')}
       hasBackButton
-      actions={schedule?.active === false && <Badge title={t('status.paused')} icon="pause" />}
+      actions={
+        editedSchedule?.active === false && <Badge title={t('status.paused')} icon="pause" />
+      }
     />
   );
   const footer = <Button title={t('form.save')} isLoading={isSubmitting} onPress={submitForm} />;
@@ -54,7 +54,7 @@ export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleF
           {existingSchedule && !isSaved && <ExistingScheduleBanner schedule={existingSchedule} />}
           <TimingFields />
         </FormProvider>
-        {schedule && <ScheduleActions schedule={schedule} onDeleted={closeForm} />}
+        {editedSchedule && <ScheduleActions schedule={editedSchedule} onDeleted={closeForm} />}
       </ScrollContent>
     </Screen>
   );

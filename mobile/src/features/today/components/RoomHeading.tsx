@@ -24,7 +24,7 @@ export const RoomHeading = memo(function RoomHeading({ room, commitCare }: RoomH
   function completeAllTasks() {
     const occurrenceKeys = tasks.map(task => task.occurrenceKey);
     commitCare(applyTaskAction(occurrenceKeys, 'done'), () =>
-      t('room.completed', { roomName, count: tasks.length }),
+      t('room.completed', { count: tasks.length }),
     );
   }
 

@@ -10,6 +10,8 @@ import { useAppSelector } from '../../../store';
 import { selectSeasonSummary } from '../../care';
 import { SEASON_ICONS } from '../../schedules';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function getMessageKey({ season, hasSeasonalWatering, hasSeasonalFeeding }: SeasonSummary) {
   if (hasSeasonalWatering && hasSeasonalFeeding) return `season.${season}.both` as const;
   if (hasSeasonalWatering) return `season.${season}.water` as const;
@@ -23,11 +25,12 @@ export const SeasonLine = memo(function SeasonLine() {
   const messageKey = getMessageKey(summary);
   if (messageKey === null) return null;
 
+  const day = formatDay(summary.nextSeasonOn, 'dayMonth').replace(' ', NO_BREAK_SPACE);
   return (
     <Row gap="sm" style={styles.line}>
       <IconCircle name={SEASON_ICONS[summary.season]} size={32} />
       <Text variant="label" color="textSecondary" style={styles.message}>
-        {t(messageKey, { day: formatDay(summary.nextSeasonOn, 'dayMonth') })}
+        {t(messageKey, { day })}
       </Text>
     </Row>
   );

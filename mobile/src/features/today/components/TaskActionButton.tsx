@@ -30,10 +30,10 @@ export function TaskActionButton({ action, type, taskName, onPress }: TaskAction
     <Touchable
       label={t('actionLabel', { action: title, taskName })}
       onPress={() => onPress(action)}
-      style={[styles.button, isFilled && [styles.filled, { backgroundColor: colors[type] }]]}
+      style={isFilled ? [styles.filled, { backgroundColor: colors[type] }] : styles.plain}
     >
       <Icon name={ACTION_ICONS[action]} color={contentColor} />
-      <Text variant="caption" color={contentColor} maxFontSizeMultiplier={2}>
+      <Text variant="caption" color={contentColor} maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
     </Touchable>
@@ -41,13 +41,12 @@ export function TaskActionButton({ action, type, taskName, onPress }: TaskAction
 }
 
 const styles = StyleSheet.create({
-  button: {
+  plain: { alignItems: 'center', flexGrow: 1, justifyContent: 'flex-end', padding: spacing.xxs },
+  filled: {
     alignItems: 'center',
     borderRadius: radius.md,
-    flexGrow: 1,
     justifyContent: 'center',
-    minHeight: 52,
+    minWidth: 52,
     padding: spacing.xs,
   },
-  filled: { marginLeft: spacing.xs, minWidth: 52 },
 });

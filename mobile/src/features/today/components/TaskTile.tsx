@@ -1,10 +1,10 @@
 import type { CareAction, CareTask } from '@sunsill/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../../shared/navigation';
-import { spacing } from '../../../shared/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../../shared/theme';
 import { Column, Row, Text, Touchable } from '../../../shared/ui';
 import { selectRecord, selectToday, useAppSelector } from '../../../store';
 import { applyTaskAction } from '../../care';
@@ -17,7 +17,9 @@ import {
 } from '../../schedules';
 import { TaskActionButton } from './TaskActionButton';
 
-const BUTTON_ORDER: CareAction[] = ['skipped', 'snoozed', 'done'];
+/** With larger system text, Skip and Snooze get a line of their own. */
+const MAX_INLINE_FONT_SCALE = 1.15;
+const INLINE_BUTTONS_WIDTH = 94;
 
 interface TaskTileProps {
   task: CareTask;
@@ -41,39 +43,37 @@ export const TaskTile = memo(function TaskTile({ task, commitCare }: TaskTilePro
     );
   }
 
+  const buttonProps = { type: task.type, taskName, onPress: applyAction };
+  const isInline = PixelRatio.getFontScale() <= MAX_INLINE_FONT_SCALE;
   return (
     <RowTile tint={task.type} style={styles.tile}>
-      <Touchable
-        label={`${taskName}, ${dueText}`}
-        onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
-        style={styles.summary}
-      >
-        <CareThumbnail plant={plant} type={task.type} />
-        <Column fill>
-          <Text variant="strong" numberOfLines={2}>
-            {plant.nickname}
-          </Text>
-          <Text variant="label" color={task.type}>
-            {typeName}
-          </Text>
-          {task.overdueDayCount > 0 && (
-            <Text variant="caption" color="alert">
-              {dueText}
+      <Column fill>
+        <Touchable
+          label={`${taskName}, ${dueText}`}
+          onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
+          style={styles.summary}
+        >
+          <CareThumbnail plant={plant} type={task.type} />
+          <Column fill>
+            <Text variant="strong" numberOfLines={2}>
+              {plant.nickname}
             </Text>
-          )}
-        </Column>
-      </Touchable>
-      <Row style={styles.buttons}>
-        {BUTTON_ORDER.map(action => (
-          <TaskActionButton
-            key={action}
-            action={action}
-            type={task.type}
-            taskName={taskName}
-            onPress={applyAction}
-          />
-        ))}
-      </Row>
+            <View style={isInline && styles.inlineDetails}>
+              <Text variant="label" color={task.type}>
+                {typeName}
+              </Text>
+              <Text variant="caption" color={task.overdueDayCount > 0 ? 'alert' : 'textSecondary'}>
+                {dueText}
+              </Text>
+            </View>
+          </Column>
+        </Touchable>
+        <Row style={isInline && styles.inlineButtons}>
+          <TaskActionButton action="skipped" {...buttonProps} />
+          <TaskActionButton action="snoozed" {...buttonProps} />
+        </Row>
+      </Column>
+      <TaskActionButton action="done" {...buttonProps} />
     </RowTile>
   );
 });
@@ -81,18 +81,12 @@ export const TaskTile = memo(function TaskTile({ task, commitCare }: TaskTilePro
 const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
-    rowGap: spacing.sm,
   },
-  // On a narrow screen or with large text, the buttons wrap and fill a line of their own.
-  summary: {
-    alignItems: 'center',
-    flexBasis: 156,
-    flexDirection: 'row',
-    flexGrow: 6,
-    gap: spacing.sm,
-  },
-  buttons: { flexGrow: 1 },
+  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  // Skip and Snooze overlay the summary's corner, which leaves the full width to the plant's name.
+  inlineDetails: { minHeight: MIN_TOUCH_SIZE - spacing.xs, paddingRight: INLINE_BUTTONS_WIDTH },
+  inlineButtons: { bottom: 0, minWidth: INLINE_BUTTONS_WIDTH, position: 'absolute', right: 0 },
 });

@@ -1,6 +1,6 @@
 import { CARE_TYPES, type CareTask, type Day } from '@sunsill/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { formatDay } from '../../../../i18n/formatDay';
@@ -8,8 +8,7 @@ import { radius, spacing, useColors } from '../../../../shared/theme';
 import { Row, Text, Touchable } from '../../../../shared/ui';
 import { selectToday, useAppSelector } from '../../../../store';
 import { selectDayForecast } from '../../forecast.selectors';
-
-const DOT_SIZE = 7;
+import { CARE_DOT_SIZE, CareDot } from './CareDot';
 
 /** The subset of the props that `Calendar` passes to its `dayComponent`. */
 interface CalendarDayCellProps {
@@ -53,7 +52,7 @@ export function CalendarDayCell({ date, marking, onPress }: CalendarDayCellProps
       </Text>
       <Row gap="xxs" style={styles.dots}>
         {careTypes.map(type => (
-          <View key={type} style={[styles.dot, { backgroundColor: colors[type] }]} />
+          <CareDot key={type} type={type} />
         ))}
       </Row>
     </Touchable>
@@ -68,6 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     justifyContent: 'center',
   },
-  dots: { height: DOT_SIZE, marginBottom: spacing.xxs },
-  dot: { borderRadius: radius.pill, height: DOT_SIZE, width: DOT_SIZE },
+  dots: { height: CARE_DOT_SIZE, marginBottom: spacing.xxs },
 });

@@ -9,7 +9,7 @@ import { spacing } from '../../../../shared/theme';
 import { Badge, SectionHeading, Text, useContentPadding } from '../../../../shared/ui';
 import { selectToday, useAppSelector } from '../../../../store';
 import { formatDueDay } from '../../careText';
-import { selectDayForecast } from '../../forecast.selectors';
+import { selectSortedDayForecast } from '../../forecast.selectors';
 import { TaskPreviewTile } from '../TaskPreviewTile';
 import { MonthTile } from './MonthTile';
 
@@ -19,7 +19,7 @@ export function CareCalendar() {
   const today = useAppSelector(selectToday);
   const [requestedDay, setRequestedDay] = useState(today);
   const selectedDay = getLatestDay(requestedDay, today);
-  const tasks = useAppSelector(state => selectDayForecast(state, selectedDay));
+  const tasks = useAppSelector(state => selectSortedDayForecast(state, selectedDay));
   const contentPadding = useContentPadding();
 
   function renderTask({ item: task }: { item: CareTask }) {

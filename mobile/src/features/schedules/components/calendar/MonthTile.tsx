@@ -1,4 +1,4 @@
-import { addDays, type Day, getMonthStart } from '@sunsill/core';
+import { addDays, CARE_TYPES, type Day, getMonthStart } from '@sunsill/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { formatDay } from '../../../../i18n/formatDay';
 import { spacing } from '../../../../shared/theme';
 import { IconButton, Row, Text, Tile } from '../../../../shared/ui';
 import { CalendarDayCell } from './CalendarDayCell';
+import { CareDot } from './CareDot';
 
 const MONDAY_INDEX = 1;
 const SAMPLE_MONDAY = '2024-01-01';
@@ -30,6 +31,22 @@ function WeekdayHeader() {
         >
           {formatDay(day, 'weekdayShort')}
         </Text>
+      ))}
+    </Row>
+  );
+}
+
+function Legend() {
+  const { t } = useTranslation('schedules');
+  return (
+    <Row aria-hidden wrap gap="lg" justify="center" style={styles.legend}>
+      {CARE_TYPES.map(type => (
+        <Row key={type} gap="xs">
+          <CareDot type={type} />
+          <Text variant="caption" color={type}>
+            {t(`type.${type}`)}
+          </Text>
+        </Row>
       ))}
     </Row>
   );
@@ -76,6 +93,7 @@ export function MonthTile({ today, selectedDay, onSelectDay }: MonthTileProps) {
         theme={CALENDAR_THEME}
         onDayPress={selectDate}
       />
+      <Legend />
     </Tile>
   );
 }
@@ -84,5 +102,6 @@ const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   titleRow: { paddingHorizontal: spacing.sm },
   weekdays: { paddingBottom: spacing.xs, paddingTop: spacing.md },
+  legend: { paddingTop: spacing.sm },
   fill: { flex: 1 },
 });

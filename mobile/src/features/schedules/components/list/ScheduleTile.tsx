@@ -45,7 +45,9 @@ export const ScheduleTile = memo(function ScheduleTile(usage: ScheduleUsage) {
         {plant ? (
           <CareThumbnail plant={plant} type={type} />
         ) : (
-          <IconCircle name={CARE_TYPE_ICONS[type]} color={type} size={CARE_THUMBNAIL_SIZE} />
+          <Column align="center" style={styles.icon}>
+            <IconCircle name={CARE_TYPE_ICONS[type]} color={type} size={44} />
+          </Column>
         )}
         <Column fill>
           <Text variant="strong">{scopeName}</Text>
@@ -73,7 +75,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
-  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.md },
+  icon: { width: CARE_THUMBNAIL_SIZE },
+  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
 });

@@ -44,7 +44,7 @@ function CoveringScheduleRow({ schedule, isGoverning }: CoveringSchedule) {
         </Text>
       </Column>
       <Badge title={statusText} color={status === 'governing' ? 'safe' : 'textSecondary'} />
-      <Icon name="chevron-right" color="textSecondary" />
+      <Icon name="chevron-right" size={16} color="textSecondary" />
     </Touchable>
   );
 }

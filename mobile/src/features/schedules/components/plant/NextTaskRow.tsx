@@ -1,7 +1,9 @@
 import type { CareTask, Day } from '@sunsill/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Column, IconButton, IconCircle, Row, Text } from '../../../../shared/ui';
+import { spacing } from '../../../../shared/theme';
+import { Button, Column, Icon, Row, Text } from '../../../../shared/ui';
 import { CARE_TYPE_ICONS } from '../../careIcons';
 import { formatDueDay, formatDueReason } from '../../careText';
 
@@ -14,23 +16,26 @@ interface NextTaskRowProps {
 export function NextTaskRow({ task, today, onComplete }: NextTaskRowProps) {
   const { t } = useTranslation('schedules');
   const typeName = t(`type.${task.type}`);
+  const isDue = task.dueOn <= today;
   return (
     <Row gap="sm">
-      <IconCircle name={CARE_TYPE_ICONS[task.type]} color={task.type} />
-      <Column fill>
-        <Text variant="strong">
-          {`${typeName} `}
+      <Icon name={CARE_TYPE_ICONS[task.type]} color={task.type} />
+      <Column fill accessible>
+        <Row wrap align="baseline" style={styles.title}>
+          <Text variant="strong">{typeName}</Text>
           <Text variant="label" color={task.overdueDayCount > 0 ? 'alert' : task.type}>
             {formatDueDay(task, today)}
           </Text>
-        </Text>
+        </Row>
         <Text variant="detail" color="textSecondary">
           {formatDueReason(task)}
         </Text>
       </Column>
       {task.previousCareOn !== today && (
-        <IconButton
-          icon="check-bold"
+        <Button
+          title={t(isDue ? 'plant.done' : 'plant.doneEarly')}
+          variant={isDue ? 'filled' : 'tonal'}
+          isCompact
           color={task.type}
           label={t('plant.careNow', { type: typeName })}
           onPress={onComplete}
@@ -39,3 +44,5 @@ export function NextTaskRow({ task, today, onComplete }: NextTaskRowProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ title: { columnGap: spacing.sm } });
