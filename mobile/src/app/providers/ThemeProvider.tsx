@@ -8,7 +8,7 @@ import {
 
 import { useServices } from '../../shared/hooks';
 import { PALETTES, ThemeContext, type ThemeName } from '../../shared/theme';
-import { selectDeviceSettings, useAppSelector } from '../../store';
+import { selectDeviceSettings, selectIsLoaded, useAppSelector } from '../../store';
 
 const COLOR_SCHEMES = { daylight: 'light', evening: 'dark', system: 'unspecified' } as const;
 
@@ -25,7 +25,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const themeName = themeSetting === 'system' ? systemThemeName : themeSetting;
   const paperTheme = useMemo(() => createPaperTheme(themeName), [themeName]);
 
-  useEffect(() => device.setColorScheme(COLOR_SCHEMES[themeSetting]), [device, themeSetting]);
+  const isLoaded = useAppSelector(selectIsLoaded);
+  useEffect(() => {
+    // Before loading, `themeSetting` is the default, which would reset a dark splash screen.
+    if (isLoaded) device.setColorScheme(COLOR_SCHEMES[themeSetting]);
+  }, [device, isLoaded, themeSetting]);
 
   return (
     <ThemeContext value={themeName}>
