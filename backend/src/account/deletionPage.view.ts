@@ -19,7 +19,7 @@ const STYLES = `
   header { color: var(--action); font-weight: 800; }
   h1 { margin: 4px 0 0; font-size: 1.5rem; line-height: 1.25; }
   label, button, [role=alert] { font-weight: 700; }
-  input, button { width: 100%; min-height: 48px; border-radius: 14px; font-size: 1rem; }
+  input, button { width: 100%; min-height: 48px; border-radius: 14px; font-family: inherit; font-size: 1rem; }
   input { margin: 4px 0 16px; padding: 0 14px; border: 1px solid var(--outline); background: var(--well); color: inherit; }
   button { border: 0; background: var(--action); color: var(--on-action); cursor: pointer; }
   [role=alert] { color: var(--alert); }`;
