@@ -11,7 +11,7 @@ import {
 } from '../auth/auth.entity';
 import { MediaFileEntity } from '../media/media.entity';
 import { RateLimitEntity } from '../rate-limit/rateLimit.entity';
-import { RecordEntity } from '../sync/record.entity';
+import { RecordEntity, RevisionRangeEntity } from '../sync/sync.entity';
 import { CreateTables1799366400000 } from './migrations/1799366400000-CreateTables';
 
 const ENTITIES = [
@@ -22,6 +22,7 @@ const ENTITIES = [
   NonceEntity,
   RateLimitEntity,
   RecordEntity,
+  RevisionRangeEntity,
   SessionEntity,
   UsedIdentityTokenEntity,
 ];
@@ -30,6 +31,9 @@ const MIGRATION_LOCK_ID = 1;
 
 /** Also bounds the wait for a free connection of the pool. */
 const CONNECT_TIMEOUT_MS = 20_000;
+
+/** TCP keep-alive detects a database that disappears without closing its connections. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Releases the row locks of an instance that lost its connection inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
@@ -55,7 +59,11 @@ export async function openDatabase(
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     parseInt8: true,
     installExtensions: false,
-    extra: { keepAlive: true, idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS },
+    extra: {
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     entities: ENTITIES,
     migrations: [CreateTables1799366400000],
   }).initialize();

@@ -8,7 +8,7 @@ import { EntitySchema } from 'typeorm';
  * | positive         | set         | stored                                         |
  * | positive         | null        | missing: clients are asked to upload it        |
  * | 0                | set         | unreferenced: released if no record follows    |
- * | 0                | null        | released: the file and the row are to be purged |
+ * | 0                | null        | released: the file and the row await purging   |
  */
 interface MediaFileRow {
   accountId: string;

@@ -4,6 +4,8 @@ import { ApiError } from '../http/apiError';
 import { decodePhoto } from '../images/photo';
 import type { UploadedPhoto } from '../images/photoUpload';
 
+const ENCODER_OPTIONS = { jpeg: { quality: PHOTO_JPEG_QUALITY }, png: { adaptiveFiltering: true } };
+
 /** Decodes and re-encodes `photo`, which proves it complete and drops everything but its pixels. */
 export async function sanitizePhoto(photo: UploadedPhoto): Promise<Buffer> {
   const { fileName, format, width, height } = photo;
@@ -21,7 +23,5 @@ export async function sanitizePhoto(photo: UploadedPhoto): Promise<Buffer> {
     );
   }
 
-  return decodePhoto(photo, image =>
-    (format === 'png' ? image.png() : image.jpeg({ quality: PHOTO_JPEG_QUALITY })).toBuffer(),
-  );
+  return decodePhoto(photo, image => image.toFormat(format, ENCODER_OPTIONS[format]).toBuffer());
 }

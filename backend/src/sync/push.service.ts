@@ -8,6 +8,7 @@ import type { EntityManager } from 'typeorm';
 
 import { AccountEntity, type AccountRow } from '../account/account.entity';
 import { updateMediaReferences } from '../media/mediaReferences';
+import { allocateRevisions } from './cursor.service';
 import { readStoredVersions, writeRecords } from './record.repository';
 
 export interface PushResult {
@@ -77,11 +78,10 @@ export async function pushRecords(
   const { accepted, replaced, rejected, insertCount } = planMerge(incoming, stored, remainingQuota);
   if (accepted.length === 0) return { ...createEmptyPushResult(account), rejected };
 
-  // The clock is a lower bound, so a database restored from a backup reissues no revision.
-  const baseRevision = Math.max(account.revision, Date.now());
-  const revision = baseRevision + accepted.length;
+  const range = await allocateRevisions(manager, account, accepted.length);
+  const revision = range.lastRevision;
   const recordCount = account.recordCount + insertCount;
-  await writeRecords(manager, account.id, accepted, baseRevision);
+  await writeRecords(manager, account.id, accepted, range.firstRevision);
   await manager.update(AccountEntity, { id: account.id }, { revision, recordCount });
   const hasReleasedMedia = await updateMediaReferences(manager, account.id, { accepted, replaced });
   return { previousRevision: account.revision, revision, rejected, hasReleasedMedia };

@@ -20,23 +20,23 @@ export function readStoredVersions(
   );
 }
 
-/** Upserts `records` in one statement, numbering their revisions from `baseRevision + 1`. */
+/** Upserts `records` in one statement, numbering their revisions from `firstRevision`. */
 export async function writeRecords(
   manager: EntityManager,
   accountId: string,
   records: TaggedRecord[],
-  baseRevision: number,
+  firstRevision: number,
 ): Promise<void> {
   await manager.query(
     `INSERT INTO records (account_id, id, kind, record, revision)
-     SELECT $1, id, kind, record, $2 + ordinality
+     SELECT $1, id, kind, record, $2 + ordinality - 1
      FROM ROWS FROM (unnest($3::uuid[]), unnest($4::text[]), json_array_elements($5))
        WITH ORDINALITY AS incoming (id, kind, record, ordinality)
      ON CONFLICT (account_id, id, kind)
        DO UPDATE SET record = excluded.record, revision = excluded.revision`,
     [
       accountId,
-      baseRevision,
+      firstRevision,
       records.map(({ record }) => record.id),
       records.map(({ kind }) => kind),
       JSON.stringify(records.map(({ record }) => record)),

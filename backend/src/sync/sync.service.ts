@@ -7,22 +7,12 @@ import {
 } from '@sunsill/core';
 import type { DataSource } from 'typeorm';
 
-import type { AccountRow } from '../account/account.entity';
 import { readAccount, runWithAccountLock } from '../account/accountLock';
 import type { AppDependencies, ServerContext } from '../app/dependencies';
-import { ApiError } from '../http/apiError';
 import { purgeReleasedMedia } from '../media/mediaCleanup';
+import { checkCursor } from './cursor.service';
 import { createEmptyPushResult, pushRecords, type PushResult } from './push.service';
 import { readRevisionRange } from './record.repository';
-
-/** A cursor ahead of the account means that the database was restored from an older backup. */
-function checkCursor(account: AccountRow, lastSyncAt: number): void {
-  if (lastSyncAt <= account.revision) return;
-  throw new ApiError(
-    'sync_cursor_invalid',
-    'lastSyncAt is ahead of the account. Reset it to 0 and send every record again.',
-  );
-}
 
 async function pushChanges(
   { dataSource, settings }: ServerContext,
@@ -32,11 +22,11 @@ async function pushChanges(
 ): Promise<PushResult> {
   if (records.length === 0) {
     const account = await readAccount(dataSource.manager, accountId);
-    checkCursor(account, lastSyncAt);
+    await checkCursor(dataSource.manager, account, lastSyncAt);
     return createEmptyPushResult(account);
   }
-  return runWithAccountLock(dataSource, accountId, (manager, account) => {
-    checkCursor(account, lastSyncAt);
+  return runWithAccountLock(dataSource, accountId, async (manager, account) => {
+    await checkCursor(manager, account, lastSyncAt);
     return pushRecords(manager, account, records, settings.RECORD_QUOTA);
   });
 }

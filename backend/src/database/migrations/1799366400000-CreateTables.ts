@@ -58,6 +58,13 @@ export class CreateTables1799366400000 implements MigrationInterface {
       -- Every revision is positive. The predicate keeps lookups by id off this index.
       CREATE UNIQUE INDEX records_by_revision ON records (account_id, revision) WHERE revision > 0;
 
+      CREATE TABLE revision_ranges (
+        account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        first_revision bigint NOT NULL,
+        last_revision bigint NOT NULL,
+        PRIMARY KEY (account_id, last_revision)
+      );
+
       CREATE TABLE media_files (
         account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
         file_name text COLLATE "C" NOT NULL,
@@ -81,7 +88,7 @@ export class CreateTables1799366400000 implements MigrationInterface {
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
-      DROP TABLE rate_limits, media_files, records, used_identity_tokens, nonces,
+      DROP TABLE rate_limits, media_files, revision_ranges, records, used_identity_tokens, nonces,
         email_challenges, sessions, identities, accounts
     `);
   }

@@ -15,7 +15,7 @@ describe.each([
 
   async function createFilledAccount() {
     const { id } = (await signInByEmail(server)).session.account;
-    await writeRecords(server.dataSource.manager, id, records, 0);
+    await writeRecords(server.dataSource.manager, id, records, 1);
     return id;
   }
 

@@ -99,6 +99,15 @@ describe('POST /sync', () => {
     expect(await readError(response)).toMatchObject({ status: 409, code: 'sync_cursor_invalid' });
   });
 
+  it('refuses a cursor that a database restore has lost, even after newer writes', async () => {
+    const lostCursor = Date.now() - 60_000;
+    await client.syncRecords([room]);
+
+    await expect(client.syncRecords([buildRoom()], lostCursor)).rejects.toThrow(
+      'sync_cursor_invalid',
+    );
+  });
+
   it('shows an account none of the records of another', async () => {
     await client.syncRecords([room]);
 

@@ -21,3 +21,19 @@ export const RecordEntity = new EntitySchema<RecordRow>({
     record: { type: 'json' },
   },
 });
+
+/** The revisions that one push issued. */
+export interface RevisionRangeRow {
+  accountId: string;
+  firstRevision: number;
+  lastRevision: number;
+}
+
+export const RevisionRangeEntity = new EntitySchema<RevisionRangeRow>({
+  name: 'revision_ranges',
+  columns: {
+    accountId: { name: 'account_id', type: 'uuid', primary: true },
+    firstRevision: { name: 'first_revision', type: 'bigint' },
+    lastRevision: { name: 'last_revision', type: 'bigint', primary: true },
+  },
+});
