@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildServer } from '../../backend/scripts/buildServer';
@@ -17,6 +17,8 @@ let sourcePaths: string[];
 beforeAll(async () => {
   sourcePaths = await buildServer(outputDirectory);
 });
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe('the server build', () => {
   it('bundles only the source of backend/ and core/', () => {
