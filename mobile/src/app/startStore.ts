@@ -1,4 +1,5 @@
 import { startReminders } from '../features/reminders';
+import { startSync } from '../features/sync';
 import type { Services } from '../platform/Services';
 import { type AppStore, createAppStore } from '../store';
 
@@ -6,5 +7,6 @@ import { type AppStore, createAppStore } from '../store';
 export function startStore(services: Services): AppStore {
   const store = createAppStore(services);
   store.dispatch(startReminders());
+  store.dispatch(startSync());
   return store;
 }

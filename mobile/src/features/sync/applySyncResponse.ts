@@ -1,0 +1,72 @@
+import {
+  getRecordKey,
+  listMediaFileNames,
+  parseSyncRecord,
+  shouldReplaceRecord,
+  type SyncResponse,
+  type TaggedRecord,
+} from '@sunsill/core';
+
+import { type AccountLink, createUpdateLinkStatement } from '../../data/accountLink.repository';
+import { createAddMissingMediaStatement } from '../../data/missingMedia.repository';
+import { createDequeueStatement, type OutboxEntry } from '../../data/outbox.repository';
+import { readRecordsByKey } from '../../data/syncedRecords.repository';
+import type { Database, SqlStatement } from '../../platform/Database';
+import { type AppThunk, writeRecords } from '../../store';
+
+function parseReceivedRecords(values: unknown[]): TaggedRecord[] {
+  return values.flatMap(value => {
+    const result = parseSyncRecord(value);
+    if (result.isValid) return [result.taggedRecord];
+    console.warn('Skipped an invalid record from the server', result.rejection);
+    return [];
+  });
+}
+
+/** Applies the merge rule, except that the first preferences from an account always win. */
+async function planMerge(database: Database, link: AccountLink, received: TaggedRecord[]) {
+  const references = received.map(({ kind, record }) => ({ kind, id: record.id }));
+  const storedByKey = await readRecordsByKey(database, references);
+  const findStored = ({ kind, record }: TaggedRecord) =>
+    storedByKey.get(getRecordKey(kind, record.id));
+
+  const records = received.filter(
+    tagged =>
+      (tagged.kind === 'preferences' && !link.hasPulledPreferences) ||
+      shouldReplaceRecord(findStored(tagged)?.record, tagged.record),
+  );
+  return { records, replacedRecords: records.flatMap(tagged => findStored(tagged) ?? []) };
+}
+
+/** Dequeues the accepted entries. Their files count as missing until the server says otherwise. */
+function createAcknowledgeStatements(sent: OutboxEntry[], response: SyncResponse): SqlStatement[] {
+  const rejectedIds = new Set(response.rejected.map(({ id }) => id));
+  const accepted = sent.filter(entry => !rejectedIds.has(entry.taggedRecord.record.id));
+  const fileNames = accepted.flatMap(entry => listMediaFileNames(entry.taggedRecord));
+  return [createDequeueStatement(accepted), ...fileNames.map(createAddMissingMediaStatement)];
+}
+
+/**
+ * Commits the received records, the outbox changes and the cursor in one transaction. The caller
+ * must hold `writeLock`.
+ */
+export function applySyncResponse(
+  link: AccountLink,
+  sent: OutboxEntry[],
+  response: SyncResponse,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const received = parseReceivedRecords(response.records);
+    const merge = await planMerge(database, link, received);
+    const settlesPreferences =
+      !response.hasMore || received.some(({ kind }) => kind === 'preferences');
+    const extraStatements = [
+      ...createAcknowledgeStatements(sent, response),
+      createUpdateLinkStatement({
+        syncCursor: response.lastSyncAt,
+        hasPulledPreferences: settlesPreferences ? 1 : link.hasPulledPreferences,
+      }),
+    ];
+    await dispatch(writeRecords({ source: 'remote', ...merge, extraStatements }));
+  };
+}
