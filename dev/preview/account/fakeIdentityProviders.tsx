@@ -29,7 +29,7 @@ const BUTTON_LAYOUT = {
   display: 'flex',
   font: '16px Figtree_600SemiBold',
   gap: 8,
-  height: 48,
+  height: 52,
   justifyContent: 'center',
 };
 

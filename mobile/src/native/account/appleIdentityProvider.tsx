@@ -46,4 +46,4 @@ export function createAppleIdentityProvider(): IdentityProvider | null {
 }
 
 // The native button has no intrinsic size.
-const styles = StyleSheet.create({ button: { height: 48, width: '100%' } });
+const styles = StyleSheet.create({ button: { height: 52, width: '100%' } });
