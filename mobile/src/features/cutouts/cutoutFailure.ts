@@ -1,5 +1,7 @@
-import { apiErrorBodySchema, type ApiErrorCode } from '@sunsill/core';
+import type { ApiErrorCode } from '@sunsill/core';
 import { AxiosError, isAxiosError } from 'axios';
+
+import { getApiErrorCode } from '../../api/getApiErrorCode';
 
 /** `interrupted` means that no request for the photo has run since the app launched. */
 export type CutoutFailure = 'offline' | 'busy' | 'noForeground' | 'unexpected' | 'interrupted';
@@ -13,6 +15,6 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<ApiErrorCode, CutoutFailure>> = {
 export function classifyCutoutError(error: unknown): CutoutFailure {
   if (!isAxiosError(error)) return 'unexpected';
   if (!error.response) return error.code === AxiosError.ECONNABORTED ? 'busy' : 'offline';
-  const code = apiErrorBodySchema.safeParse(error.response.data).data?.error.code;
+  const code = getApiErrorCode(error);
   return (code && FAILURES_BY_ERROR_CODE[code]) ?? 'unexpected';
 }
