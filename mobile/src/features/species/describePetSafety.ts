@@ -24,7 +24,14 @@ export function describePetSafety(plant: PetSafetySubject): TraitDisplay {
   const basis = getPetSafetyBasis(plant);
 
   if (basis === 'user') {
-    return { ...display, description: [t('petSafety.setByUser'), authority].join(' ').trim() };
+    const description = [t('petSafety.setByUser'), authority].join(' ').trim();
+    const isContradicted = plant.petSafe === 'safe' && findPlantSpecies(plant)?.petSafe === 'toxic';
+    if (!isContradicted) return { ...display, description };
+    return {
+      ...describeTrait('petSafe', 'toxic'),
+      title: t('petSafety.contradicted'),
+      description,
+    };
   }
   if (basis === 'photo_match') {
     const title = t('petSafety.conditional', { species: addArticle(plant.commonName) });

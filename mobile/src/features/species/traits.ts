@@ -47,7 +47,7 @@ const TRAIT_STYLES: TraitTable<TraitStyle> = {
   },
   petSafe: {
     safe: { icon: 'paw', color: 'safe' },
-    toxic: { icon: 'alert', color: 'alert' },
+    toxic: { icon: 'paw-off', color: 'alert' },
     unknown: { icon: 'help-circle-outline', color: 'textSecondary' },
   },
   plantType: {

@@ -14,7 +14,7 @@ const MAX_PERCENT = 99;
 export function ConfidenceRing({ confidence }: { confidence: number }) {
   const { t } = useTranslation('addPlant');
   const colors = useColors();
-  const percent = Math.min(Math.round(confidence * 100), MAX_PERCENT);
+  const percent = Math.min(Math.floor(confidence * 100), MAX_PERCENT);
   const text = percent === 0 ? t('results.underOnePercent') : t('results.percent', { percent });
   return (
     <View accessible aria-label={t('results.confidence', { value: text })} style={styles.ring}>

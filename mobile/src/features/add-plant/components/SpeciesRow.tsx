@@ -23,13 +23,14 @@ export const SpeciesRow = memo(function SpeciesRow({
   const { t } = useTranslation('addPlant');
   const profile = createCatalogProfile(species);
   const names = [species.commonNames[0], species.scientificName];
-  const notes = [
-    ...(names.includes(matchedName) ? [] : [t('search.alsoCalled', { name: matchedName })]),
-    ...(isNameShared ? [species.description] : []),
-  ];
+  const alias = names.includes(matchedName)
+    ? undefined
+    : t('search.alsoCalled', { name: matchedName });
+  const note = isNameShared ? species.description : alias;
   return (
     <Touchable
-      label={[...names, describePetSafety(profile).title, ...notes].join(', ')}
+      label={[...names, describePetSafety(profile).title].join(', ')}
+      accessibilityHint={note}
       onPress={() => onSelect(profile)}
       style={styles.row}
     >
@@ -42,11 +43,7 @@ export const SpeciesRow = memo(function SpeciesRow({
               {species.scientificName}
             </Text>
           </Column>
-          {notes.map(note => (
-            <Text key={note} variant="detail">
-              {note}
-            </Text>
-          ))}
+          {note !== undefined && <Text variant="detail">{note}</Text>}
           <Row>
             <PetSafetyBadge plant={profile} />
           </Row>

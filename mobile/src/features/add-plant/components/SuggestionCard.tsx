@@ -13,6 +13,7 @@ import { Badge, Button, Column, Row, Text, Tile } from '../../../shared/ui';
 import { describePetSafety, describeTrait, PetSafetyBadge } from '../../species';
 import { ConfidenceRing } from './ConfidenceRing';
 import { ReferencePhotoStrip } from './ReferencePhotoStrip';
+import { SpeciesThumbnail } from './SpeciesThumbnail';
 
 interface SuggestionCardProps {
   suggestion: Suggestion;
@@ -32,7 +33,7 @@ export function SuggestionCard({ suggestion, profile, ...props }: SuggestionCard
       <Row gap="md">
         <Column fill>
           {confidence < LOW_CONFIDENCE_THRESHOLD && (
-            <Text variant="caption" color="feed">
+            <Text variant="caption" color="action">
               {t('results.lowConfidence')}
             </Text>
           )}
@@ -50,7 +51,14 @@ export function SuggestionCard({ suggestion, profile, ...props }: SuggestionCard
         photoFileName={props.photoFileName}
         onSelect={selectProfile}
       />
-      {species && <Text>{species.description}</Text>}
+      {species && (
+        <Row gap="md">
+          {suggestion.referencePhotoUrls.length === 0 && (
+            <SpeciesThumbnail profile={profile} size={84} />
+          )}
+          <Text style={styles.description}>{species.description}</Text>
+        </Row>
+      )}
       <Row wrap gap="xs">
         <Badge {...describeTrait('light', profile.light)} />
         <Badge {...describeTrait('watering', profile.watering)} />
@@ -71,4 +79,4 @@ export function SuggestionCard({ suggestion, profile, ...props }: SuggestionCard
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
+const styles = StyleSheet.create({ card: { gap: spacing.md }, description: { flex: 1 } });

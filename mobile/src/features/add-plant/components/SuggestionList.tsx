@@ -1,4 +1,9 @@
-import { createPhotoProfile, type IdentifyResult, type SpeciesProfile } from '@sunsill/core';
+import {
+  createPhotoProfile,
+  type IdentifyResult,
+  LOW_CONFIDENCE_THRESHOLD,
+  type SpeciesProfile,
+} from '@sunsill/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +20,9 @@ interface SuggestionListProps {
 
 export function SuggestionList({ result, photoFileName, onSelect }: SuggestionListProps) {
   const { t } = useTranslation('addPlant');
+  const isUncertain = result.suggestions.every(
+    ({ confidence }) => confidence < LOW_CONFIDENCE_THRESHOLD,
+  );
   return (
     <>
       <Row gap="md">
@@ -28,7 +36,9 @@ export function SuggestionList({ result, photoFileName, onSelect }: SuggestionLi
           <Text role="heading" variant="heading">
             {t('results.title', { count: result.suggestions.length })}
           </Text>
-          <Text color="textSecondary">{t('results.message')}</Text>
+          <Text color="textSecondary">
+            {t(isUncertain ? 'results.uncertainMessage' : 'results.message')}
+          </Text>
         </Column>
       </Row>
       {result.suggestions.map((suggestion, index) => (

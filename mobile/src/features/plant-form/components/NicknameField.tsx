@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, Field, IconButton, Row } from '../../../shared/ui';
-import { TextInput } from '../../../shared/ui/form/TextInput';
+import { Chip, Field, IconButton, Row, TextInput } from '../../../shared/ui';
 import { selectPlants, useAppSelector } from '../../../store';
 import { usePlantField } from '../hooks/usePlantField';
 import { useSuggestedField } from '../hooks/useSuggestedField';
@@ -55,7 +54,7 @@ export function NicknameField({ plantId }: { plantId: string | undefined }) {
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"
-          selectTextOnFocus={!isOverridden}
+          selectTextOnFocus={plantId === undefined}
           onChangeText={setValue}
           onBlur={onBlur}
           style={styles.input}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useColors } from '../../../shared/theme';
 import { Button, Icon, Sheet, Text, Touchable } from '../../../shared/ui';
@@ -32,7 +32,12 @@ export function PhotoField() {
             </Text>
           </>
         ) : (
-          <StoredPhoto fileName={fileName} resolution="thumbnail" style={styles.thumbnail} />
+          <>
+            <StoredPhoto fileName={fileName} resolution="thumbnail" style={styles.thumbnail} />
+            <View style={[styles.badge, { backgroundColor: colors.action }]}>
+              <Icon name="camera" size={15} color="onAccent" />
+            </View>
+          </>
         )}
       </Touchable>
       <Sheet title={title} {...sheetProps}>
@@ -71,5 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   thumbnail: { borderRadius: 6, flex: 1 },
+  badge: { borderRadius: radius.pill, padding: 6, position: 'absolute', right: -12, top: -12 },
   preview: { aspectRatio: 1.2, borderRadius: radius.card, width: '100%' },
 });

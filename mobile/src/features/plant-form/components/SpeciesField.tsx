@@ -1,15 +1,20 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '../../../shared/navigation';
-import { SelectField } from '../../../shared/ui';
+import { SelectField, Text } from '../../../shared/ui';
 import type { PlantFormValues } from '../plantForm.schema';
 
 export function SpeciesField() {
   const { t } = useTranslation('plantForm');
   const navigation = useAppNavigation();
   const plant = useWatch<PlantFormValues, 'plant'>({ name: 'plant' });
-  const names = new Set([plant.commonName, plant.scientificName].filter(name => name !== null));
+  const scientificName = plant.scientificName !== plant.commonName && (
+    <Text variant="italic" color="textSecondary" align="right" style={styles.scientificName}>
+      {plant.scientificName}
+    </Text>
+  );
 
   function openSearch() {
     const photoFileName = plant.photoFileName ?? undefined;
@@ -19,9 +24,12 @@ export function SpeciesField() {
   return (
     <SelectField
       label={t('species.label')}
-      valueText={[...names].join(' · ') || t('species.unknown')}
+      accessory={scientificName}
+      valueText={plant.commonName ?? t('species.unknown')}
       icon="magnify"
       onPress={openSearch}
     />
   );
 }
+
+const styles = StyleSheet.create({ scientificName: { maxWidth: '65%' } });

@@ -28,7 +28,8 @@ export function useSuggestedField<Field extends SuggestedField>(field: Field) {
   return {
     plant,
     suggestedValue,
-    isOverridden: plant.overriddenFields.includes(field),
+    // A value also differs from its suggestion once a catalog update has changed the species.
+    isOverridden: plant.overriddenFields.includes(field) || plant[field] !== suggestedValue,
     setValue,
     restoreSuggestion: () => setValue(suggestedValue),
   };
