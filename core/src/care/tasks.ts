@@ -1,32 +1,16 @@
-import {
-  addDays,
-  countDaysBetween,
-  type Day,
-  getSeason,
-  type Season,
-  type TimeOfDay,
-} from '../calendar';
-import { CARE_TYPES, type CareEvent, type Preferences } from '../records';
+import { countDaysBetween, type Day, getSeason, type Season, type TimeOfDay } from '../calendar';
+import { CARE_TYPES } from '../records';
 import {
   findLatestCompletion,
-  findLatestEventDay,
   getOccurrenceKey,
   getTaskId,
   groupEventsByTaskId,
   type Occurrence,
 } from './careLog';
 import { type CareRecords, isLive } from './careRecords';
-import { type Coverage, createCoverageLookup } from './coverage';
-import {
-  deferPastWinter,
-  dependsOnSeason,
-  getIntervalDays,
-  getSeasonFactor,
-  type IntervalRule,
-} from './intervals';
-
-/** The rule that determined `dueOn`. */
-export type DueReason = 'first' | 'interval' | 'snoozed' | 'rescheduled' | 'spring';
+import { createCoverageLookup } from './coverage';
+import { type DueReason, getDueDay, type TaskInput } from './dueDay';
+import { getIntervalDays, getSeasonFactor, type IntervalRule } from './intervals';
 
 /** The open occurrence of one care type for one plant. All fields are primitives. */
 export interface CareTask extends Occurrence, IntervalRule {
@@ -42,42 +26,6 @@ export interface CareTask extends Occurrence, IntervalRule {
   dueOn: Day;
   dueReason: DueReason;
   overdueDayCount: number;
-}
-
-interface TaskInput {
-  plantId: string;
-  coverage: Coverage;
-  /** The live events of this plant and type. */
-  events: readonly CareEvent[];
-  preferences: Preferences;
-  today: Day;
-}
-
-type DueDay = Pick<CareTask, 'dueOn' | 'dueReason'>;
-
-function applyLowerBound(due: DueDay, lowerBound: Day | null, dueReason: DueReason): DueDay {
-  return lowerBound !== null && lowerBound > due.dueOn ? { dueOn: lowerBound, dueReason } : due;
-}
-
-function getDueDay(input: TaskInput, previousCareOn: Day | null, intervalDays: number): DueDay {
-  const { coverage, events, preferences, today } = input;
-  const reassignedOn = findLatestEventDay(events, event => event.action === 'reassigned');
-  const snoozedOn = findLatestEventDay(
-    events,
-    event => event.action === 'snoozed' && event.previousCareOn === previousCareOn,
-  );
-
-  let due: DueDay = previousCareOn
-    ? { dueOn: addDays(previousCareOn, intervalDays), dueReason: 'interval' }
-    : { dueOn: coverage.coveredOn, dueReason: 'first' };
-  due = applyLowerBound(due, snoozedOn && addDays(snoozedOn, 1), 'snoozed');
-  due = applyLowerBound(due, coverage.coveredOn, 'rescheduled');
-  due = applyLowerBound(due, reassignedOn, 'rescheduled');
-  if (dependsOnSeason(coverage.schedule)) {
-    due = applyLowerBound(due, preferences.hemisphereChangedOn, 'rescheduled');
-  }
-  const deferredOn = deferPastWinter(coverage.schedule, due.dueOn, today, preferences.hemisphere);
-  return applyLowerBound(due, deferredOn, 'spring');
 }
 
 function deriveTask(input: TaskInput): CareTask {

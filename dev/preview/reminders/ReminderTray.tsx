@@ -50,8 +50,11 @@ export function ReminderTray() {
         {deliveredReminders.map(reminder => (
           <ReminderCard key={reminder.id} reminder={reminder}>
             <button onClick={() => pressReminder(reminder, 'opened')}>Open</button>
-            <button onClick={() => previewReminderScheduler.dismissDelivered([reminder.id])}>
-              Dismiss
+            <button
+              aria-label="Dismiss"
+              onClick={() => previewReminderScheduler.dismissDelivered([reminder.id])}
+            >
+              ×
             </button>
           </ReminderCard>
         ))}

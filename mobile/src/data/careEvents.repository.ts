@@ -1,9 +1,4 @@
-import {
-  type CareCompletion,
-  type CareEntry,
-  type CareEvent,
-  listCareHistory,
-} from '@sunsill/core';
+import type { CareEntry, CareEvent } from '@sunsill/core';
 
 import type { Database } from '../platform/Database';
 import { createPlaceholders, MAX_SQL_PARAMETERS, readRecords } from './records.repository';

@@ -73,6 +73,13 @@ describe('saving a schedule', () => {
     expect(scenario.getTask()).toMatchObject({ timeOfDay: '18:30', overdueDayCount: 12 });
   });
 
+  test('that is paused under a target with an active one keeps that one active', () => {
+    setActive(false);
+    scenario.saveSchedule({ type: 'rotate' });
+    scenario.saveSchedule({ type: 'rotate' }, { editedScheduleId: scheduleId });
+    expect(listLiveSchedules()).toMatchObject([{ type: 'rotate', active: true }]);
+  });
+
   test('keeps an edited schedule paused', () => {
     setActive(false);
     scenario.saveSchedule({ baseIntervalDays: 3 }, { editedScheduleId: scheduleId });

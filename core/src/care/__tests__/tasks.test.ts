@@ -72,6 +72,22 @@ test('a deleted plant has no tasks', () => {
   expect(scenario.listTasks()).toEqual([]);
 });
 
+describe('after a clock that was years ahead is corrected', () => {
+  test('a plant and schedule created under it are due today', () => {
+    const { scenario } = createScenario('2035-04-01');
+    scenario.today = '2027-04-01';
+    expect(scenario.getTask().dueOn).toBe('2027-04-01');
+  });
+
+  test('a snooze made under it is ignored', () => {
+    const { scenario } = createScenario('2027-04-01');
+    scenario.today = '2035-04-01';
+    scenario.applyAction('snoozed');
+    scenario.today = '2027-04-02';
+    expect(scenario.getTask().dueOn).toBe('2027-04-01');
+  });
+});
+
 describe('seasonal feeding', () => {
   test('a feed that falls in winter is due on the first day of spring', () => {
     const { scenario } = createScenario('2027-11-20', { type: 'feed' });

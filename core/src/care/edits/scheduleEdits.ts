@@ -34,7 +34,7 @@ export function createSaveScheduleEdits(
   const { records, today } = context;
   const existing = findSchedule(records.schedules, draft);
   const edited = records.schedules.filter(isLive).find(({ id }) => id === editedScheduleId);
-  const active = edited?.active ?? true;
+  const active = existing?.active || (edited?.active ?? true);
   const keepsDueDays = existing?.active === active && hasSameIntervals(existing, draft);
   const effectiveOn = keepsDueDays ? existing.effectiveOn : today;
 

@@ -41,7 +41,7 @@ function createReconcileQueue(dispatch: AppDispatch, getState: () => RootState) 
     queuedRun = null;
     if (!selectIsLoaded(getState())) return;
     await dispatch(reconcileReminders({ shouldRescheduleAll }));
-    shouldRescheduleAll = false;
+    shouldRescheduleAll = !selectHasReminderPermission(getState());
   }
 
   return () => (queuedRun ??= lock.runExclusive(runReconciliation));
