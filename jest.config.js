@@ -38,7 +38,7 @@ const mobileProject = {
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify|@notifee|@reduxjs|react-redux|immer|uuid))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify|@notifee|@dr.pogodin|@reduxjs|react-redux|immer|uuid))',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],

@@ -1,12 +1,16 @@
 import { useState } from 'react';
 
 import { useBackButton } from '../../../shared/hooks';
+import { useAppSelector } from '../../../store';
+import { selectIsSignedIn } from '../../account';
 import { CareStep } from '../components/CareStep';
 import { WelcomeStep } from '../components/WelcomeStep';
 
 export function OnboardingScreen() {
   const [isGuest, setIsGuest] = useState(false);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   useBackButton(isGuest, () => setIsGuest(false));
 
-  return isGuest ? <CareStep /> : <WelcomeStep onStartAsGuest={() => setIsGuest(true)} />;
+  if (isGuest || isSignedIn) return <CareStep />;
+  return <WelcomeStep onStartAsGuest={() => setIsGuest(true)} />;
 }

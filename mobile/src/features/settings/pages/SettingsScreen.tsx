@@ -14,6 +14,7 @@ import {
   Tile,
 } from '../../../shared/ui';
 import { selectCollections, selectRooms, useAppSelector } from '../../../store';
+import { AccountRow } from '../../account';
 import { CarePreferencesTile } from '../components/CarePreferencesTile';
 import { ThemePicker } from '../components/ThemePicker';
 
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen header={<Header title={t('title')} />}>
       <ScrollContent>
         <Tile style={styles.links}>
+          <AccountRow />
           <ListRow
             title={t('groups')}
             subtitle={groupCounts.join(', ')}
