@@ -13,10 +13,12 @@ const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
 const ENTRY_POINTS = {
   server: 'backend/src/main.ts',
+  'identify.worker': 'backend/src/identify/identify.worker.ts',
+  'cutout.worker': 'backend/src/cutout/cutout.worker.ts',
   'import-reference-photos': 'backend/src/reference-photos/importReferencePhotos.cli.ts',
 };
 
-const COPIED_FILES = ['.npmrc', 'package-lock.json'];
+const COPIED_FILES = ['.npmrc', 'package-lock.json', 'backend/src/identify/speciesHead.bin'];
 
 /** `@sunsill/core` is bundled. Every other dependency is installed beside the bundle. */
 function createManifest() {

@@ -1,13 +1,16 @@
 import path from 'node:path';
 
 import { createAdapters } from '../../backend/src/app/adapters';
+import { prepareModelFile } from '../../backend/src/app/modelDownload';
 import { type Environment, parseSettings } from '../../backend/src/app/settings';
 import { startServer } from '../../backend/src/app/startServer';
 import { createRandomToken } from '../../backend/src/crypto/secrets';
+import { BACKBONE_MODEL } from '../../backend/src/models/publishedModels';
 import { importReferencePhotos, parseImportSettings } from '../../backend/src/reference-photos';
 import { checkPortIsFree, LOOPBACK_HOST } from './checkPort';
 import { ensureDatabase } from './devDatabase';
 import { startFakeServices } from './fakes/fakeServices';
+import { assembleImglyModel } from './imglyModel';
 import { getDevDatabaseUrl } from './localDatabase';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
@@ -44,17 +47,35 @@ export async function launchDevServer(signal: AbortSignal) {
   await ensureDatabase(settings.DATABASE_URL);
 
   const adapters = createAdapters(settings);
+  const { backgroundRemover, identifier } = adapters;
   const server = await startServer(
     { settings, ...adapters, ...fakes.identityProvider.clients },
     fakes.wrapApp,
   );
 
+  async function loadIdentifier() {
+    try {
+      await identifier.load({
+        backbonePath: await prepareModelFile(BACKBONE_MODEL, settings, signal),
+      });
+    } catch (error) {
+      if (signal.aborted) return;
+      console.warn(`${(error as Error).message}\nUntil then, everything but identification works.`);
+    }
+  }
+
   return {
     port: server.port,
     url: `http://${LOOPBACK_HOST}:${server.port}`,
     async loadAssets() {
+      console.log('Loading the models.');
+      const [cutoutModelPath] = await Promise.all([
+        assembleImglyModel(DATA_DIRECTORY),
+        loadIdentifier(),
+      ]);
+      backgroundRemover.useModel(cutoutModelPath);
       void importReferencePhotos({ settings: importSettings, logger: console, signal });
     },
-    close: () => server.close(0),
+    close: () => Promise.all([server.close(0), identifier.close(), backgroundRemover.close()]),
   };
 }

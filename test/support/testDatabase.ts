@@ -7,10 +7,13 @@ import {
   replaceDatabaseName,
 } from '../../dev/server/localDatabase';
 
-/** Creates an empty database on the PostgreSQL server that development uses. */
+/** Returns the URL of an unused database name on the PostgreSQL server that development uses. */
+export function createTestDatabaseUrl() {
+  return replaceDatabaseName(getDevDatabaseUrl(), `sunsill_test_${randomBytes(8).toString('hex')}`);
+}
+
 export async function createTestDatabase() {
-  const name = `sunsill_test_${randomBytes(8).toString('hex')}`;
-  const url = replaceDatabaseName(getDevDatabaseUrl(), name);
+  const url = createTestDatabaseUrl();
   await createDatabase(url);
   return { url, drop: () => dropDatabase(url) };
 }

@@ -2,6 +2,8 @@ import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 
 import type { IdentityProviders } from '../auth/providers/providerSettings';
+import type { BackgroundRemover } from '../cutout/backgroundRemover';
+import type { Identifier } from '../identify/identifier';
 import type { Mailer } from '../mail/mailer';
 import type { MediaStore } from '../media/mediaStore';
 import type { ReferencePhotoService } from '../reference-photos';
@@ -18,5 +20,6 @@ export interface AppDependencies extends ServerContext, IdentityProviders {
   mailer: Mailer;
   mediaStore: MediaStore;
   referencePhotos: ReferencePhotoService;
-  canIdentify: () => boolean;
+  identifier: Identifier;
+  backgroundRemover: BackgroundRemover;
 }

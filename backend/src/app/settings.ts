@@ -15,6 +15,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   MODEL_DIRECTORY: z.string(),
+  MODEL_MIRROR_URL: z.url({ protocol: /^https?$/ }).optional(),
   REFERENCE_PHOTO_DIRECTORY: z.string(),
   MEDIA_DIRECTORY: z.string(),
 

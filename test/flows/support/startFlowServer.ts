@@ -1,9 +1,18 @@
+import { runProcess, waitForAbort } from '../../../backend/src/app/processLifecycle';
 import { startTestServer } from '../../support/testServer';
+import { createTinyBackgroundRemover } from '../../support/tinyBackgroundRemover';
+import { createTinyIdentifier } from '../../support/tinyIdentifier';
 import { SERVER_PORT } from './ports';
 
-async function startFlowServer() {
-  const server = await startTestServer({ settings: { PORT: SERVER_PORT } });
-  process.once('SIGTERM', () => server.close().finally(() => process.exit()));
-}
+runProcess(async signal => {
+  const { identifier } = await createTinyIdentifier();
+  const backgroundRemover = createTinyBackgroundRemover();
+  const server = await startTestServer({
+    identifier,
+    backgroundRemover,
+    settings: { PORT: SERVER_PORT },
+  });
 
-void startFlowServer();
+  await waitForAbort(signal);
+  await Promise.all([server.close(), identifier.close(), backgroundRemover.close()]);
+});

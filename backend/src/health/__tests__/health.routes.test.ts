@@ -5,7 +5,9 @@ afterEach(() => server.close());
 
 describe('GET /health', () => {
   it('answers 200 once the server can identify', async () => {
-    server = await startTestServer({ canIdentify: () => true });
+    server = await startTestServer({
+      identifier: { isReady: () => true, identify: async () => [] },
+    });
 
     expect((await fetch(`${server.url}/health`)).status).toBe(200);
   });

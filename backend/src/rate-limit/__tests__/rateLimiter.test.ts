@@ -25,6 +25,16 @@ describe('the limit per client address', () => {
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(3500);
   });
 
+  it.each([
+    ['/identify', { IDENTIFY_PER_MINUTE: 1 }],
+    ['/cutout', { CUTOUT_PER_MINUTE: 1 }],
+  ])('applies to %s', async (path, routeSettings) => {
+    server = await startTestServer({ settings: routeSettings });
+    await postJson(server.url + path, {});
+
+    expect((await postJson(server.url + path, {})).status).toBe(429);
+  });
+
   it('is shared by all instances', async () => {
     server = await startTestServer({ settings });
     const secondInstance = await startTestInstance(server.resources, { settings });
