@@ -5,7 +5,7 @@ import type { TestResources } from './testServer';
 
 /** Starts a server instance in a child process, so that a test can end it with SIGKILL. */
 export async function spawnTestServer({ environment }: TestResources) {
-  const child = fork(require.resolve('./testServerProcess'), {
+  const child = fork(require.resolve('./serverChild'), {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, ...environment },
   });
