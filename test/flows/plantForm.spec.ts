@@ -3,6 +3,7 @@ import { createCatalogProfile } from '@sunsill/core';
 import { putGroup, putPlant, putSchedule } from '../support/editBuilders';
 import { SPIDER_PLANT } from '../support/speciesProfiles';
 import { expect, test } from './support/fixtures';
+import { readPlantRows } from './support/readPlantRows';
 
 async function openMonsteraForm(app, edits = []) {
   await app.launch({ edits });
@@ -30,10 +31,6 @@ async function selectInSheet(app, fieldName, optionName) {
   await expect(app.getByRole('dialog')).toBeHidden();
 }
 
-function readPlants(app) {
-  return app.page.evaluate(() => window.preview.services.database.query('SELECT * FROM plants'));
-}
-
 test('every entered field is saved', async ({ app }) => {
   await openMonsteraForm(app, [putGroup('room', 'Study')]);
 
@@ -49,7 +46,7 @@ test('every entered field is saved', async ({ app }) => {
   await app.pressButton('Save');
 
   await expect(app.getByRole('button', 'Edit plant')).toBeVisible();
-  expect(await readPlants(app)).toMatchObject([
+  expect(await readPlantRows(app)).toMatchObject([
     {
       nickname: 'Monty',
       illustrationId: 'pothos',
@@ -71,7 +68,7 @@ test('a double tap on Save makes one plant', async ({ app }) => {
   });
 
   await expect(app.getByRole('button', 'Edit plant')).toBeVisible();
-  expect(await readPlants(app)).toHaveLength(1);
+  expect(await readPlantRows(app)).toHaveLength(1);
 });
 
 test('a suggested value can be changed and put back, and the interval follows', async ({ app }) => {
@@ -109,7 +106,7 @@ test('the name length is counted in graphemes', async ({ app }) => {
   await app.fillField('Name', ` ${'👩‍🌾'.repeat(40)} `);
   await app.pressButton('Save');
 
-  await expect.poll(() => readPlants(app)).toMatchObject([{ nickname: '👩‍🌾'.repeat(40) }]);
+  await expect.poll(() => readPlantRows(app)).toMatchObject([{ nickname: '👩‍🌾'.repeat(40) }]);
 });
 
 test('a repeated name gets a hint and is still saved', async ({ app }) => {
@@ -119,7 +116,7 @@ test('a repeated name gets a hint and is still saved', async ({ app }) => {
   await expect(app.getByText(/^Another plant has this name/)).toBeVisible();
   await app.pressButton('Save');
 
-  await expect.poll(() => readPlants(app)).toHaveLength(2);
+  await expect.poll(() => readPlantRows(app)).toHaveLength(2);
 });
 
 test('a failed save is reported and keeps the entered values', async ({ app }) => {
@@ -143,7 +140,7 @@ test('a species change refreshes the suggested values and keeps the rest', async
   await app.pressButton('Save');
 
   await expect(app.getByRole('button', 'Edit plant')).toBeVisible();
-  expect(await readPlants(app)).toMatchObject([
+  expect(await readPlantRows(app)).toMatchObject([
     { nickname: 'Snake Plant', light: 'low', watering: 'low', petSafe: 'toxic' },
   ]);
 });
@@ -169,5 +166,5 @@ test('leaving with unsaved changes asks first', async ({ app }) => {
   await app.pressButton('Discard');
 
   await expect(app.getByRole('button', 'Edit plant')).toBeVisible();
-  expect(await readPlants(app)).toMatchObject([{ nickname: 'Spider Plant' }]);
+  expect(await readPlantRows(app)).toMatchObject([{ nickname: 'Spider Plant' }]);
 });
