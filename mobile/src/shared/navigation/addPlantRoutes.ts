@@ -15,6 +15,6 @@ export type AddPlantRoutes = {
   PlantTypePicker: SpeciesSelectionParams & { commonName?: string };
   /** Edits `plantId` or adds a plant. A new `profile` changes the open form's species. */
   PlantForm:
-    | { plantId: string; profile?: SpeciesProfile }
+    | { plantId: string; profile?: SpeciesProfile; photoFileName?: string }
     | { plantId?: undefined; profile: SpeciesProfile; photoFileName?: string };
 };

@@ -20,7 +20,6 @@ export function NoMatchButton({ onManualEntry }: NoMatchButtonProps) {
   return (
     <>
       <Button
-        isCompact
         variant="tonal"
         color="text"
         title={t('results.noneOfThese')}

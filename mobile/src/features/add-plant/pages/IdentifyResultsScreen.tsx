@@ -21,10 +21,7 @@ export function IdentifyResultsScreen({ navigation, route }: ScreenProps<'Identi
   }
 
   return (
-    <Screen
-      header={<Header title={t('identify.title')} hasBackButton />}
-      footer={state.status === 'identified' && <NoMatchButton onManualEntry={openManualEntry} />}
-    >
+    <Screen header={<Header title={t('identify.title')} hasBackButton />}>
       <ScrollContent>
         {state.status === 'pending' && (
           <IdentifyProgress photoFileName={photoFileName} onCancel={cancelRequest} />
@@ -39,11 +36,14 @@ export function IdentifyResultsScreen({ navigation, route }: ScreenProps<'Identi
           />
         )}
         {state.status === 'identified' && (
-          <SuggestionList
-            result={state.result}
-            photoFileName={photoFileName}
-            onSelect={selectProfile}
-          />
+          <>
+            <SuggestionList
+              result={state.result}
+              photoFileName={photoFileName}
+              onSelect={selectProfile}
+            />
+            <NoMatchButton onManualEntry={openManualEntry} />
+          </>
         )}
       </ScrollContent>
     </Screen>

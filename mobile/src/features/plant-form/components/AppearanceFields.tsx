@@ -28,22 +28,18 @@ export function AppearanceFields() {
       <Row gap="sm" align="stretch">
         <ArtPicker
           label={t('illustration')}
-          options={ILLUSTRATION_IDS.map(id => ({
-            value: id,
-            title: t(`art:illustration.${id}`),
-            art: { illustrationId: id, potId },
-          }))}
+          ids={ILLUSTRATION_IDS}
+          getTitle={id => t(`art:illustration.${id}`)}
+          getArt={id => ({ illustrationId: id, potId })}
           value={illustrationId}
           suggestedValue={illustration.suggestedValue}
           onChange={illustration.setValue}
         />
         <ArtPicker
           label={t('pot')}
-          options={POT_IDS.map(id => ({
-            value: id,
-            title: t(`art:pot.${id}`),
-            art: { illustrationId, potId: id },
-          }))}
+          ids={POT_IDS}
+          getTitle={id => t(`art:pot.${id}`)}
+          getArt={id => ({ illustrationId, potId: id })}
           value={potId}
           onChange={pot.onChange}
         />

@@ -1,28 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { PlantArt } from '../../../shared/art';
 import { radius, spacing, useColors } from '../../../shared/theme';
-import { Column, Icon, Row, Sheet, Text, Touchable } from '../../../shared/ui';
+import { Column, Icon, Sheet, Text, Touchable } from '../../../shared/ui';
 import { usePickerSheet } from '../hooks/usePickerSheet';
-import { SheetOption } from './SheetOption';
+import { ArtOptions, type ArtOptionsProps } from './ArtOptions';
 import { SuggestedMark } from './SuggestedMark';
 
-interface ArtPickerProps {
-  label: string;
-  options: { value: string; title: string; art: { illustrationId: string; potId: string } }[];
-  value: string;
-  suggestedValue?: string;
-  onChange: (value: string) => void;
-}
-
-export function ArtPicker({ label, options, value, suggestedValue, onChange }: ArtPickerProps) {
+export function ArtPicker<Id extends string>(props: ArtOptionsProps<Id>) {
+  const { label, ids, getTitle, value, suggestedValue, onChange } = props;
   const colors = useColors();
   const { sheetProps, openSheet, selectValue } = usePickerSheet(onChange);
-  const valueTitle = options.find(option => option.value === value)?.title ?? '';
-  const sortedOptions = [
-    ...options.filter(option => option.value === suggestedValue),
-    ...options.filter(option => option.value !== suggestedValue),
-  ];
+  const knownId = ids.find(id => id === value);
+  const valueTitle = knownId ? getTitle(knownId) : '';
   return (
     <>
       <Touchable
@@ -31,7 +20,9 @@ export function ArtPicker({ label, options, value, suggestedValue, onChange }: A
         style={[styles.button, { backgroundColor: colors.control }]}
       >
         <Column fill>
-          <Text variant="label">{label}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
           {value === suggestedValue ? (
             <SuggestedMark />
           ) : (
@@ -43,23 +34,7 @@ export function ArtPicker({ label, options, value, suggestedValue, onChange }: A
         <Icon name="chevron-down" color="textSecondary" />
       </Touchable>
       <Sheet title={label} {...sheetProps}>
-        <Row wrap align="stretch" role="radiogroup" aria-label={label}>
-          {sortedOptions.map(option => (
-            <SheetOption
-              key={option.value}
-              label={option.title}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-              style={styles.option}
-            >
-              <PlantArt {...option.art} size={84} />
-              <Text variant="caption" align="center">
-                {option.title}
-              </Text>
-              {option.value === suggestedValue && <SuggestedMark />}
-            </SheetOption>
-          ))}
-        </Row>
+        <ArtOptions {...props} onChange={selectValue} />
       </Sheet>
     </>
   );
@@ -74,5 +49,4 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.md,
   },
-  option: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxs, width: '33.3%' },
 });

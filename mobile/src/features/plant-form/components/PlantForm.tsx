@@ -9,6 +9,7 @@ import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
 import { spacing } from '../../../shared/theme';
 import { Button, Header, Screen, ScrollContent, Tile } from '../../../shared/ui';
 import { plantFormSchema, type PlantFormValues, type PlantSubmission } from '../plantForm.schema';
+import { setPlantValues } from '../setPlantValues';
 import { SUGGESTION_SOURCES } from '../suggestionSources';
 import { AppearanceFields } from './AppearanceFields';
 import { CareSection } from './CareSection';
@@ -24,6 +25,8 @@ interface PlantFormProps {
   storedPlant?: Plant;
   /** Each new value changes the species. */
   profile?: SpeciesProfile;
+  /** The photo with which `profile` was selected; it can be retaken during identification. */
+  photoFileName?: string;
   onSave: (submission: PlantSubmission) => Promise<void>;
   onSaved: () => void;
 }
@@ -32,6 +35,7 @@ export function PlantForm({
   initialValues,
   storedPlant,
   profile,
+  photoFileName,
   onSave,
   onSaved,
 }: PlantFormProps) {
@@ -41,7 +45,7 @@ export function PlantForm({
     mode: 'onChange',
     resolver: zodResolver(plantFormSchema),
   });
-  const { getValues, setValue, formState } = form;
+  const { formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async submission => {
@@ -53,9 +57,9 @@ export function PlantForm({
 
   useEffect(() => {
     if (!profile) return;
-    const plant = changeSpecies(getValues('plant'), profile, SUGGESTION_SOURCES);
-    setValue('plant', plant, { shouldDirty: true, shouldValidate: true });
-  }, [getValues, profile, setValue]);
+    const plant = changeSpecies(form.getValues('plant'), profile, SUGGESTION_SOURCES);
+    setPlantValues(form, { ...plant, photoFileName: photoFileName ?? null });
+  }, [form, photoFileName, profile]);
 
   const saveButton = (
     <Button

@@ -7,7 +7,7 @@ export function SuggestedMark() {
   return (
     <Row gap="xxs">
       <Icon name="creation" size={13} color="action" />
-      <Text variant="caption" color="action">
+      <Text variant="caption" color="action" maxFontSizeMultiplier={1.3}>
         {t('suggested')}
       </Text>
     </Row>

@@ -7,6 +7,7 @@ import {
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import type { PlantFormValues } from '../plantForm.schema';
+import { setPlantValues } from '../setPlantValues';
 import { SUGGESTION_SOURCES } from '../suggestionSources';
 
 /** A form field that follows the species until the user overrides it. */
@@ -22,7 +23,7 @@ export function useSuggestedField<Field extends SuggestedField>(field: Field) {
       value,
       SUGGESTION_SOURCES,
     );
-    form.setValue('plant', editedPlant, { shouldDirty: true, shouldValidate: true });
+    setPlantValues(form, editedPlant);
   }
 
   return {

@@ -12,13 +12,14 @@ import { PlantForm } from '../components/PlantForm';
 import { createFormValues, createNewPlantValues } from '../initialValues';
 import { addPlant, updatePlant } from '../plantForm.thunks';
 
-function NewPlantForm({
-  profile,
-  photoFileName,
-}: {
+interface NewPlantFormProps {
   profile: SpeciesProfile;
   photoFileName?: string;
-}) {
+}
+
+type EditPlantFormProps = Partial<NewPlantFormProps> & { plantId: string };
+
+function NewPlantForm({ profile, photoFileName }: NewPlantFormProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [plantId] = useState(useServices().createId);
@@ -26,13 +27,14 @@ function NewPlantForm({
     <PlantForm
       initialValues={createNewPlantValues(profile, photoFileName)}
       profile={profile}
+      photoFileName={photoFileName}
       onSave={submission => dispatch(addPlant(plantId, submission))}
       onSaved={() => navigation.dispatch(createOpenPlantAction(plantId))}
     />
   );
 }
 
-function EditPlantForm({ plantId, profile }: { plantId: string; profile?: SpeciesProfile }) {
+function EditPlantForm({ plantId, profile, photoFileName }: EditPlantFormProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   // Captured on mount: the submission is compared with these, not with later synced versions.
@@ -49,6 +51,7 @@ function EditPlantForm({ plantId, profile }: { plantId: string; profile?: Specie
       initialValues={initialValues}
       storedPlant={storedPlant}
       profile={profile}
+      photoFileName={photoFileName}
       onSave={submission => dispatch(updatePlant(plantId, initialValues, submission))}
       onSaved={navigation.goBack}
     />
