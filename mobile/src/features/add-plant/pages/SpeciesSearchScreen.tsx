@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { searchSpecies, SPECIES_CATALOG, type SpeciesMatch } from '@sunsill/core';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,7 +34,7 @@ export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesS
   const padding = useContentPadding();
   const listRef = useRef<FlashListRef<SpeciesMatch>>(null);
   const [inputText, setInputText] = useState('');
-  const query = useDeferredValue(inputText.trim());
+  const query = inputText.trim();
   const matches = useMemo(() => (query === '' ? POPULAR_MATCHES : searchSpecies(query)), [query]);
   const sharedName = findSharedName(matches);
 

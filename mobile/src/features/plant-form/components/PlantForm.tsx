@@ -45,7 +45,7 @@ export function PlantForm({
     mode: 'onChange',
     resolver: zodResolver(plantFormSchema),
   });
-  const { formState } = form;
+  const { formState, getValues, setValue, trigger } = form;
   const markSaved = useDiscardGuard(formState.isDirty);
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async submission => {
@@ -57,9 +57,9 @@ export function PlantForm({
 
   useEffect(() => {
     if (!profile) return;
-    const plant = changeSpecies(form.getValues('plant'), profile, SUGGESTION_SOURCES);
-    setPlantValues(form, { ...plant, photoFileName: photoFileName ?? null });
-  }, [form, photoFileName, profile]);
+    const plant = changeSpecies(getValues('plant'), profile, SUGGESTION_SOURCES);
+    setPlantValues({ setValue, trigger }, { ...plant, photoFileName: photoFileName ?? null });
+  }, [getValues, photoFileName, profile, setValue, trigger]);
 
   const saveButton = (
     <Button
