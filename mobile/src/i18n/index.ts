@@ -4,7 +4,6 @@ import { initReactI18next } from 'react-i18next';
 import account from './locales/en/account.json';
 import addPlant from './locales/en/addPlant.json';
 import art from './locales/en/art.json';
-import care from './locales/en/care.json';
 import common from './locales/en/common.json';
 import groups from './locales/en/groups.json';
 import journal from './locales/en/journal.json';
@@ -23,7 +22,6 @@ const en = {
   account,
   addPlant,
   art,
-  care,
   common,
   groups,
   journal,
