@@ -1,4 +1,4 @@
-export { CARE_TYPE_ICONS, SEASON_ICONS } from './careIcons';
+export { SEASON_ICONS } from './careIcons';
 export { formatDueDay } from './careText';
 export { CareThumbnail } from './components/CareThumbnail';
 export { IntervalField } from './components/IntervalField';
