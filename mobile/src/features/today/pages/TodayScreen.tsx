@@ -7,6 +7,7 @@ import { formatDay } from '../../../i18n/formatDay';
 import { spacing } from '../../../shared/theme';
 import { Badge, Column, Header, Screen, useContentPadding } from '../../../shared/ui';
 import { selectToday, useAppSelector } from '../../../store';
+import { SessionExpiredBanner } from '../../account';
 import { selectDueTasks } from '../../care';
 import { ReminderPermissionBanner } from '../../reminders';
 import { useUndoableCare } from '../../schedules';
@@ -23,6 +24,7 @@ function TodayListHeader() {
   return (
     <Column gap="md" style={styles.listHeader}>
       <ReminderPermissionBanner />
+      <SessionExpiredBanner />
       <SeasonLine />
     </Column>
   );
