@@ -1,5 +1,6 @@
 import { createCatalogProfile } from '@sunsill/core';
 
+import { drawPicture } from '../support/drawnPictures';
 import { putGroup, putPlant, putSchedule } from '../support/editBuilders';
 import { SPIDER_PLANT } from '../support/speciesProfiles';
 import { expect, test } from './support/fixtures';
@@ -143,6 +144,19 @@ test('a species change refreshes the suggested values and keeps the rest', async
   expect(await readPlantRows(app)).toMatchObject([
     { nickname: 'Snake Plant', light: 'low', watering: 'low', petSafe: 'toxic' },
   ]);
+});
+
+test('a plant gains a photo later, and a cutout with photo display', async ({ app }) => {
+  await openSpiderPlantEditForm(app);
+
+  await app.pressButton('Add a photo');
+  await app.pickPhoto('Choose from gallery', await drawPicture('spiderPlant'));
+  await app.selectOption('My photo');
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => readPlantRows(app))
+    .toMatchObject([{ cutoutFileName: expect.stringMatching(/\.png$/) }]);
 });
 
 test('a rename reaches Today', async ({ app }) => {

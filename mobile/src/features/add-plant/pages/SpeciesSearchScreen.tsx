@@ -1,8 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { searchSpecies, SPECIES_CATALOG, type SpeciesMatch } from '@sunsill/core';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '../../../shared/navigation';
 import { spacing } from '../../../shared/theme';
@@ -32,7 +31,7 @@ export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesS
   const { photoFileName, isSpeciesChange } = route.params;
   const selectProfile = useSpeciesSelection(route.params);
   const padding = useContentPadding();
-  const listRef = useRef<FlashListRef<SpeciesMatch>>(null);
+  const listRef = useRef<FlatList<SpeciesMatch>>(null);
   const [inputText, setInputText] = useState('');
   const query = inputText.trim();
   const matches = useMemo(() => (query === '' ? POPULAR_MATCHES : searchSpecies(query)), [query]);
@@ -66,7 +65,7 @@ export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesS
   );
   return (
     <Screen header={header}>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={matches}
         keyExtractor={({ species }) => species.speciesId}
@@ -90,8 +89,9 @@ export function SpeciesSearchScreen({ navigation, route }: ScreenProps<'SpeciesS
         contentContainerStyle={padding}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        // The default would keep a row in place and push better matches above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        // Each keystroke replaces the rows, so few are rendered beyond the viewport.
+        initialNumToRender={7}
+        windowSize={3}
       />
     </Screen>
   );

@@ -2,8 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useColors } from '../../../shared/theme';
-import { Button, Icon, Sheet, Text, Touchable } from '../../../shared/ui';
-import { PhotoSourceButtons, StoredPhoto } from '../../photos';
+import {
+  Button,
+  Column,
+  Icon,
+  IconCircle,
+  ListRow,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../../shared/ui';
+import { StoredPhoto, usePhotoPicker } from '../../photos';
 import { usePickerSheet } from '../hooks/usePickerSheet';
 import { usePlantField } from '../hooks/usePlantField';
 
@@ -12,6 +21,7 @@ export function PhotoField() {
   const colors = useColors();
   const { value: fileName, onChange } = usePlantField('plant.photoFileName');
   const { sheetProps, openSheet, selectValue } = usePickerSheet<string | null>(onChange);
+  const [pickPhoto] = usePhotoPicker(selectValue);
   const title = t(fileName === null ? 'photo.add' : 'photo.change');
   return (
     <>
@@ -44,7 +54,18 @@ export function PhotoField() {
         {fileName !== null && (
           <StoredPhoto fileName={fileName} resolution="full" style={styles.preview} />
         )}
-        <PhotoSourceButtons onPicked={selectValue} />
+        <Column>
+          <ListRow
+            title={t('photo.camera')}
+            leading={<IconCircle name="camera-outline" />}
+            onPress={() => pickPhoto('camera')}
+          />
+          <ListRow
+            title={t('photo.gallery')}
+            leading={<IconCircle name="image-outline" />}
+            onPress={() => pickPhoto('gallery')}
+          />
+        </Column>
         {fileName !== null && (
           <Button
             isCompact
