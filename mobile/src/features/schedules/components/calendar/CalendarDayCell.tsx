@@ -1,34 +1,31 @@
 import { CARE_TYPES, type CareTask, type Day } from '@sunsill/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import { formatDay } from '../../../../i18n/formatDay';
 import { radius, spacing, useColors } from '../../../../shared/theme';
 import { Row, Text, Touchable } from '../../../../shared/ui';
-import { selectToday, useAppSelector } from '../../../../store';
+import { useAppSelector } from '../../../../store';
 import { selectDayForecast } from '../../forecast.selectors';
 import { CARE_DOT_SIZE, CareDot } from './CareDot';
 
-/** The subset of the props that `Calendar` passes to its `dayComponent`. */
 interface CalendarDayCellProps {
-  date?: DateData;
-  marking?: { selected?: boolean };
-  onPress?: (date?: DateData) => void;
+  day: Day;
+  today: Day;
+  isSelected: boolean;
+  onSelect: (day: Day) => void;
 }
 
 function listCareTypes(tasks: CareTask[]) {
   return CARE_TYPES.filter(type => tasks.some(task => task.type === type));
 }
 
-/** Ignores the library's `state` prop, whose "today" comes from the system clock. */
-export function CalendarDayCell({ date, marking, onPress }: CalendarDayCellProps) {
+export const CalendarDayCell = memo(function CalendarDayCell(props: CalendarDayCellProps) {
+  const { day, today, isSelected, onSelect } = props;
   const { t } = useTranslation('schedules');
   const colors = useColors();
-  const today = useAppSelector(selectToday);
-  const day: Day = date?.dateString ?? today;
   const careTypes = listCareTypes(useAppSelector(state => selectDayForecast(state, day)));
-  const isSelected = marking?.selected === true;
   const isToday = day === today;
 
   const typeNames = careTypes.map(type => t(`activity.${type}`));
@@ -37,7 +34,7 @@ export function CalendarDayCell({ date, marking, onPress }: CalendarDayCellProps
       label={[formatDay(day, 'weekdayDayMonth'), ...typeNames].join(', ')}
       aria-selected={isSelected}
       disabled={day < today}
-      onPress={() => onPress?.(date)}
+      onPress={() => onSelect(day)}
       style={[
         styles.cell,
         isSelected && { backgroundColor: colors.control, borderColor: colors.action },
@@ -48,7 +45,7 @@ export function CalendarDayCell({ date, marking, onPress }: CalendarDayCellProps
         color={isToday ? 'action' : 'text'}
         maxFontSizeMultiplier={1.4}
       >
-        {date?.day}
+        {Number(day.slice(-2))}
       </Text>
       <Row gap="xxs" style={styles.dots}>
         {careTypes.map(type => (
@@ -57,7 +54,7 @@ export function CalendarDayCell({ date, marking, onPress }: CalendarDayCellProps
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,26 +1,18 @@
-import { addDays, CARE_TYPES, type Day, getMonthStart } from '@sunsill/core';
-import { useCallback } from 'react';
+import { CARE_TYPES, type Day, getMonthStart } from '@sunsill/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 
 import { formatDay } from '../../../../i18n/formatDay';
 import { spacing } from '../../../../shared/theme';
-import { IconButton, Row, Text, Tile } from '../../../../shared/ui';
+import { Column, IconButton, Row, Text, Tile } from '../../../../shared/ui';
+import { listMonthWeeks, listWeekDays } from '../../monthWeeks';
 import { CalendarDayCell } from './CalendarDayCell';
 import { CareDot } from './CareDot';
 
-const MONDAY_INDEX = 1;
-const SAMPLE_MONDAY = '2024-01-01';
-const SAMPLE_WEEK = Array.from({ length: 7 }, (_, offset) => addDays(SAMPLE_MONDAY, offset));
-
-/** `Calendar` reads its theme only on mount, so all colors come from our own components. */
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
-function WeekdayHeader() {
+function WeekdayHeader({ days }: { days: Day[] }) {
   return (
     <Row aria-hidden style={styles.weekdays}>
-      {SAMPLE_WEEK.map(day => (
+      {days.map(day => (
         <Text
           key={day}
           variant="caption"
@@ -62,7 +54,6 @@ interface MonthTileProps {
 export function MonthTile({ today, selectedDay, onSelectDay }: MonthTileProps) {
   const { t } = useTranslation('schedules');
   const monthStart = getMonthStart(selectedDay);
-  const selectDate = useCallback((date: DateData) => onSelectDay(date.dateString), [onSelectDay]);
 
   return (
     <Tile style={styles.tile}>
@@ -82,25 +73,31 @@ export function MonthTile({ today, selectedDay, onSelectDay }: MonthTileProps) {
           onPress={() => onSelectDay(getMonthStart(selectedDay, 1))}
         />
       </Row>
-      <Calendar
-        initialDate={monthStart}
-        firstDay={MONDAY_INDEX}
-        hideExtraDays
-        disableMonthChange
-        markedDates={{ [selectedDay]: { selected: true } }}
-        customHeader={WeekdayHeader}
-        dayComponent={CalendarDayCell}
-        theme={CALENDAR_THEME}
-        onDayPress={selectDate}
-      />
+      <WeekdayHeader days={listWeekDays(today)} />
+      {listMonthWeeks(monthStart).map(week => (
+        <Row key={week[0]}>
+          {week.map(day => (
+            <Column key={day} fill align="center">
+              {getMonthStart(day) === monthStart && (
+                <CalendarDayCell
+                  day={day}
+                  today={today}
+                  isSelected={day === selectedDay}
+                  onSelect={onSelectDay}
+                />
+              )}
+            </Column>
+          ))}
+        </Row>
+      ))}
       <Legend />
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-  titleRow: { paddingHorizontal: spacing.sm },
+  tile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  titleRow: { paddingHorizontal: spacing.xs },
   weekdays: { paddingBottom: spacing.xs, paddingTop: spacing.md },
   legend: { paddingTop: spacing.sm },
   fill: { flex: 1 },
