@@ -8,7 +8,7 @@ import type { AppDependencies } from './dependencies';
 
 export type ServerOptions = Omit<AppDependencies, 'dataSource'>;
 
-export interface RunningServer extends HttpServer {
+interface RunningServer extends HttpServer {
   dependencies: AppDependencies;
 }
 

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { ApiError } from './apiError';
 
-export const JSON_MAX_DEPTH = 16;
+const JSON_MAX_DEPTH = 16;
 const DEFAULT_MAX_BYTES = 32 * 1024;
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {

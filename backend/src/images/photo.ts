@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../http/apiError';
 
-export const PHOTO_MAX_PIXELS = 25_000_000;
+const PHOTO_MAX_PIXELS = 25_000_000;
 
 /** Matched against the first 12 bytes in hex, so no other libvips decoder sees an upload. */
 const FORMAT_SIGNATURES = [

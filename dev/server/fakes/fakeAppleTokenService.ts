@@ -5,7 +5,7 @@ import { jwtVerify } from 'jose';
 
 import type { AppleCredentials } from '../../../backend/src/auth/providers/apple';
 
-/** Implements Apple's `/auth/token` and `/auth/revoke` from their documentation. */
+/** A fake of Apple's `/auth/token` and `/auth/revoke` that verifies the client secret. */
 export function createFakeAppleTokenService(issuer: string) {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const credentials: AppleCredentials = {
