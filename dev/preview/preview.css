@@ -21,6 +21,12 @@ body {
   scrollbar-width: none;
 }
 
+/* Inactive screens keep their layout on phones. Without one, a list mounts all of its rows. */
+#phone [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 body:not(.launched) #phone {
   visibility: hidden;
 }

@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { sessionRequestSchema } from '@sunsill/core';
 import type {
   IdentityProvider,

@@ -14,7 +14,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<TabStackRoutes>();
 
-const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+const SCREEN_OPTIONS = { headerShown: false };
 
 const plantScreens = (
   <>

@@ -1,10 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  ThemeProvider as PaperThemeProvider,
-} from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme } from 'react-native-paper';
 
 import { useServices } from '../../shared/hooks';
 import { PALETTES, ThemeContext, type ThemeName } from '../../shared/theme';
@@ -12,10 +8,14 @@ import { selectDeviceSettings, selectIsLoaded, useAppSelector } from '../../stor
 
 const COLOR_SCHEMES = { daylight: 'light', evening: 'dark', system: 'unspecified' } as const;
 
-function createPaperTheme(themeName: ThemeName) {
-  const baseTheme = themeName === 'evening' ? MD3DarkTheme : MD3LightTheme;
-  const { action, backdrop } = PALETTES[themeName];
-  return { ...baseTheme, colors: { ...baseTheme.colors, primary: action, backdrop } };
+/** Extends the default that `useTheme` returns: importing `MD3LightTheme` bundles all of Paper. */
+function usePaperTheme(themeName: ThemeName) {
+  const defaultTheme = useTheme();
+  return useMemo(() => {
+    const { action, backdrop } = PALETTES[themeName];
+    const colors = { ...defaultTheme.colors, primary: action, backdrop };
+    return { ...defaultTheme, dark: themeName === 'evening', colors };
+  }, [defaultTheme, themeName]);
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
@@ -23,7 +23,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const themeSetting = useAppSelector(state => selectDeviceSettings(state).theme);
   const systemThemeName = useColorScheme() === 'dark' ? 'evening' : 'daylight';
   const themeName = themeSetting === 'system' ? systemThemeName : themeSetting;
-  const paperTheme = useMemo(() => createPaperTheme(themeName), [themeName]);
+  const paperTheme = usePaperTheme(themeName);
 
   const isLoaded = useAppSelector(selectIsLoaded);
   useEffect(() => {
