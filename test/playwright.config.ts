@@ -1,11 +1,15 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { APP_PORT, SERVER_PORT } from './flows/support/ports';
 import { findChromium } from './support/findChromium';
 
+const ROOT_DIRECTORY = path.join(__dirname, '..');
+
 export default defineConfig({
   testDir: 'flows',
-  outputDir: '../test-results/flows',
+  outputDir: path.join(ROOT_DIRECTORY, 'test-results/flows'),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -23,7 +27,7 @@ export default defineConfig({
   webServer: [
     {
       command: `npx expo export --platform web && npx expo serve --port ${APP_PORT}`,
-      cwd: '../dev',
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
       port: APP_PORT,
       reuseExistingServer: !process.env.CI,
@@ -31,7 +35,7 @@ export default defineConfig({
     },
     {
       command: 'node --import tsx test/flows/support/startFlowServer.ts',
-      cwd: '..',
+      cwd: ROOT_DIRECTORY,
       port: SERVER_PORT,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       timeout: 180_000,
