@@ -67,6 +67,19 @@ describe('upload', () => {
     expect(source.requests.filter(({ path }) => path === '/media')).toHaveLength(3);
   });
 
+  test('photos count as unsent from the moment that their records are accepted', async () => {
+    await addPhotos(source, 2);
+    let stateDuringSync;
+    source.runBeforeNextResponse(
+      '/media/missing',
+      async () => (stateDuringSync = source.syncState),
+    );
+
+    await source.runSync();
+
+    expect(stateDuringSync).toMatchObject({ changeCount: 0, uploadCount: 2 });
+  });
+
   test('unsent photos are still counted after an offline relaunch', async () => {
     await addPhotos(source, 2);
     source.interceptRequests('/media/missing', dropRequest);

@@ -11,8 +11,9 @@ import { type AccountLink, createUpdateLinkStatement } from '../../data/accountL
 import { createAddMissingMediaStatement } from '../../data/missingMedia.repository';
 import { createDequeueStatement, type OutboxEntry } from '../../data/outbox.repository';
 import { readRecordsByKey } from '../../data/syncedRecords.repository';
-import type { Database, SqlStatement } from '../../platform/Database';
+import type { Database } from '../../platform/Database';
 import { type AppThunk, writeRecords } from '../../store';
+import { mediaQueued } from './sync.slice';
 
 function parseReceivedRecords(values: unknown[]): TaggedRecord[] {
   return values.flatMap(value => {
@@ -38,12 +39,9 @@ async function planMerge(database: Database, link: AccountLink, received: Tagged
   return { records, replacedRecords: records.flatMap(tagged => findStored(tagged) ?? []) };
 }
 
-/** Dequeues the accepted entries. Their files count as missing until the server says otherwise. */
-function createAcknowledgeStatements(sent: OutboxEntry[], response: SyncResponse): SqlStatement[] {
-  const rejectedIds = new Set(response.rejected.map(({ id }) => id));
-  const accepted = sent.filter(entry => !rejectedIds.has(entry.taggedRecord.record.id));
-  const fileNames = accepted.flatMap(entry => listMediaFileNames(entry.taggedRecord));
-  return [createDequeueStatement(accepted), ...fileNames.map(createAddMissingMediaStatement)];
+function listAcceptedEntries(sent: OutboxEntry[], { rejected }: SyncResponse): OutboxEntry[] {
+  const rejectedIds = new Set(rejected.map(({ id }) => id));
+  return sent.filter(entry => !rejectedIds.has(entry.taggedRecord.record.id));
 }
 
 /**
@@ -60,13 +58,19 @@ export function applySyncResponse(
     const merge = await planMerge(database, link, received);
     const settlesPreferences =
       !response.hasMore || received.some(({ kind }) => kind === 'preferences');
+    const accepted = listAcceptedEntries(sent, response);
+    // These files count as missing until the server has listed those that it lacks.
+    const fileNames = accepted.flatMap(entry => listMediaFileNames(entry.taggedRecord));
+
     const extraStatements = [
-      ...createAcknowledgeStatements(sent, response),
+      createDequeueStatement(accepted),
+      ...fileNames.map(createAddMissingMediaStatement),
       createUpdateLinkStatement({
         syncCursor: response.lastSyncAt,
         hasPulledPreferences: settlesPreferences ? 1 : link.hasPulledPreferences,
       }),
     ];
     await dispatch(writeRecords({ source: 'remote', ...merge, extraStatements }));
+    dispatch(mediaQueued(fileNames.length));
   };
 }

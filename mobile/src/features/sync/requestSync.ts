@@ -32,11 +32,8 @@ function runSync(): AppThunk<Promise<void>> {
   return async dispatch => {
     const link = await dispatch(loadAccountLink());
     if (!link) return;
-    try {
-      if (link.sessionStatus === 'active') await dispatch(syncAccount(link));
-    } finally {
-      await dispatch(loadPendingMedia());
-    }
+    await dispatch(loadPendingMedia());
+    if (link.sessionStatus === 'active') await dispatch(syncAccount(link));
   };
 }
 

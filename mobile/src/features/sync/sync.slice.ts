@@ -39,6 +39,9 @@ const syncSlice = createSlice({
     snapshotRead(state, { payload }: PayloadAction<Partial<SyncSnapshot>>) {
       Object.assign(state, payload);
     },
+    mediaQueued(state, { payload: fileCount }: PayloadAction<number>) {
+      state.uploadCount += fileCount;
+    },
     mediaUploaded(state) {
       state.uploadCount -= 1;
     },
@@ -74,6 +77,7 @@ declare module '../../store/rootReducer' {
 
 export const {
   snapshotRead,
+  mediaQueued,
   mediaUploaded,
   mediaDownloaded,
   syncRequested,

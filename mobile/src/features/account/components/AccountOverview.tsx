@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { Column, IconCircle, ListRow, Text, Tile } from '../../../shared/ui';
+import { IconCircle, ListRow, Tile } from '../../../shared/ui';
 import { useAppSelector } from '../../../store';
 import { selectIsSignedIn, selectSyncState } from '../../sync';
+import { IllustratedHeading } from './IllustratedHeading';
 import { SessionExpiredBanner } from './SessionExpiredBanner';
-import { ShelfIllustration } from './ShelfIllustration';
 import { SyncStatusTile } from './SyncStatusTile';
 
 interface AccountOverviewProps {
@@ -20,12 +20,7 @@ export function AccountOverview({ onSignOut, onDeleteAccount }: AccountOverviewP
   const email = useAppSelector(state => selectSyncState(state).link?.email);
   return (
     <>
-      <Column gap="xs">
-        <ShelfIllustration />
-        <Text variant="heading" align="center">
-          {email ?? t('unnamed')}
-        </Text>
-      </Column>
+      <IllustratedHeading title={t('heading')} subtitle={email} />
       {isSignedIn ? <SyncStatusTile /> : <SessionExpiredBanner />}
       <Tile style={styles.actions}>
         <ListRow

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { requestEmailCode } from '../../../api/auth.service';
 import { useServices } from '../../../shared/hooks';
-import { Column, Header, Screen, ScrollContent, Text, Tile } from '../../../shared/ui';
+import { Column, Header, Screen, ScrollContent, Tile } from '../../../shared/ui';
 import { CodeForm } from '../components/CodeForm';
 import { EmailForm } from '../components/EmailForm';
+import { IllustratedHeading } from '../components/IllustratedHeading';
 import { ProviderButtons } from '../components/ProviderButtons';
-import { ShelfIllustration } from '../components/ShelfIllustration';
 import { SwitchAccountDialog } from '../components/SwitchAccountDialog';
 import { useSignIn } from '../hooks/useSignIn';
 
@@ -26,15 +26,10 @@ export function SignInScreen() {
   return (
     <Screen header={<Header title={t('signIn.title')} hasBackButton />}>
       <ScrollContent>
-        <Column gap="xs">
-          <ShelfIllustration />
-          <Text role="heading" variant="title" align="center">
-            {challengeId ? t('code.heading') : t('signIn.heading')}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {challengeId ? t('code.message', { email }) : t('signIn.message')}
-          </Text>
-        </Column>
+        <IllustratedHeading
+          title={challengeId ? t('code.heading') : t('signIn.heading')}
+          subtitle={challengeId ? t('code.message', { email }) : t('signIn.message')}
+        />
         <Tile>
           {challengeId ? (
             <CodeForm
