@@ -9,6 +9,12 @@ export function createPlaceholders(count: number): string {
   return Array(count).fill('?').join(', ');
 }
 
+function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 /** Reads the records of `kind` selected by `clause`, the SQL that follows `FROM <table>`. */
 export async function readRecords<Kind extends RecordKind>(
   database: Database,
@@ -29,8 +35,7 @@ export async function readRecordsByReference(
   const found: TaggedRecord[] = [];
   for (const kind of new Set(references.map(reference => reference.kind))) {
     const ids = references.filter(reference => reference.kind === kind).map(({ id }) => id);
-    for (let offset = 0; offset < ids.length; offset += MAX_SQL_PARAMETERS) {
-      const chunk = ids.slice(offset, offset + MAX_SQL_PARAMETERS);
+    for (const chunk of splitIntoChunks(ids, MAX_SQL_PARAMETERS)) {
       const clause = `WHERE id IN (${createPlaceholders(chunk.length)})`;
       const records = await readRecords(database, kind, clause, chunk);
       found.push(...records.map(record => ({ kind, record }) as TaggedRecord));
@@ -39,11 +44,15 @@ export async function readRecordsByReference(
   return found;
 }
 
-export function createWriteStatement(taggedRecord: TaggedRecord): SqlStatement {
-  const { name, columns } = RECORD_TABLES[taggedRecord.kind];
-  const placeholders = createPlaceholders(columns.length);
-  return {
-    sql: `INSERT OR REPLACE INTO ${name} (${columns.join(', ')}) VALUES (${placeholders})`,
-    parameters: encodeRow(taggedRecord),
-  };
+/** Packs as many rows into each statement as fit, since compiling one costs more than a row. */
+export function createWriteStatements(records: TaggedRecord[]): SqlStatement[] {
+  return Object.entries(RECORD_TABLES).flatMap(([kind, { name, columns }]) => {
+    const insertSql = `INSERT OR REPLACE INTO ${name} (${columns.join(', ')}) VALUES`;
+    const rowSql = `(${createPlaceholders(columns.length)})`;
+    const rows = records.filter(tagged => tagged.kind === kind).map(encodeRow);
+    return splitIntoChunks(rows, Math.floor(MAX_SQL_PARAMETERS / columns.length)).map(chunk => ({
+      sql: `${insertSql} ${chunk.map(() => rowSql).join(', ')}`,
+      parameters: chunk.flat(),
+    }));
+  });
 }

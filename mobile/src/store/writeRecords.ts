@@ -1,7 +1,7 @@
 import { listMediaFileNames, type TaggedRecord } from '@sunsill/core';
 
 import { readRecentCareEvents } from '../data/careEvents.repository';
-import { createWriteStatement } from '../data/records.repository';
+import { createWriteStatements } from '../data/records.repository';
 import type { SqlStatement } from '../platform/Database';
 import { deleteMedia } from './media.thunks';
 import { recordsWritten, type WriteSource } from './records.slice';
@@ -35,7 +35,7 @@ function listReleasedMedia({ records, replacedRecords }: RecordWrite): string[] 
 export function writeRecords(write: RecordWrite): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database }) => {
     const { source, records, extraStatements } = write;
-    await database.batch([...records.map(createWriteStatement), ...extraStatements]);
+    await database.batch([...createWriteStatements(records), ...extraStatements]);
 
     const plantIds = listAffectedPlantIds(write);
     const recentCareEvents =

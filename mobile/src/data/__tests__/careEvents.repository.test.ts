@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { openNodeDatabase } from '../../../../test/fakes/nodeDatabase';
 import { readRecentCareEvents } from '../careEvents.repository';
 import { migrateDatabase } from '../migrations/migrateDatabase';
-import { createWriteStatement } from '../records.repository';
+import { createWriteStatements } from '../records.repository';
 
 /** Ids repeat, so a sequence also deletes and restores events. */
 const eventWrites = fc.array(
@@ -26,7 +26,9 @@ const eventWrites = fc.array(
 async function createDatabase(writes: CareEvent[]) {
   const database = openNodeDatabase();
   await migrateDatabase(database);
-  await database.batch(writes.map(record => createWriteStatement({ kind: 'careEvent', record })));
+  await database.batch(
+    createWriteStatements(writes.map(record => ({ kind: 'careEvent', record }))),
+  );
   return database;
 }
 

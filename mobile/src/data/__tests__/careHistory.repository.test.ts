@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { createTestStore } from '../../../../test/support/testServices';
 import { readCareHistory } from '../careHistory.repository';
-import { createWriteStatement } from '../records.repository';
+import { createWriteStatements } from '../records.repository';
 
 // Few distinct days, so that duplicates often straddle the limit.
 const eventFieldsArbitrary = fc.record({
@@ -32,7 +32,7 @@ test('a limited read equals the start of the full history', async () => {
           updatedAt: 1,
         }));
         await database.batch(
-          events.map(record => createWriteStatement({ kind: 'careEvent', record })),
+          createWriteStatements(events.map(record => ({ kind: 'careEvent', record }))),
         );
 
         const history = listCareHistory(events);
