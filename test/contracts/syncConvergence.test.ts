@@ -72,5 +72,5 @@ test('three devices converge, and no edit loses to a version that its device had
     expect(records.filter(record => supersededVersionKeys.has(getVersionKey(record)))).toEqual([]);
   });
 
-  await fc.assert(property, { numRuns: 5 });
+  await fc.assert(property, { numRuns: 5, endOnFailure: true });
 });

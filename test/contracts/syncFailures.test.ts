@@ -78,6 +78,7 @@ test('a server restored from a backup receives every record again', async () => 
   const device = await SyncDevice.createSignedIn(server, email, [monty, fern]);
   const { accountId } = device.syncState.link;
   await server.dataSource.query('DELETE FROM records WHERE account_id = $1', [accountId]);
+  await server.dataSource.query('DELETE FROM revision_ranges WHERE account_id = $1', [accountId]);
   await server.dataSource.query('UPDATE accounts SET revision = 0 WHERE id = $1', [accountId]);
 
   await device.runSync();
