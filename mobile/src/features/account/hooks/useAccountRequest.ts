@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { useState } from 'react';
 
 import { useAsyncAction } from '../../../shared/hooks';
@@ -11,7 +12,13 @@ export function useAccountRequest<Arguments extends unknown[]>(
   const clearError = () => setErrorMessage(undefined);
   const [sendRequest, isPending] = useAsyncAction(async (...args: Arguments) => {
     clearError();
-    await request(...args).catch((error: unknown) => setErrorMessage(describeAccountError(error)));
+    try {
+      await request(...args);
+    } catch (error) {
+      // An axios error is not logged, because it holds the request's credentials.
+      if (!isAxiosError(error)) console.warn('Account request failed', error);
+      setErrorMessage(describeAccountError(error));
+    }
   });
   return { sendRequest, isPending, errorMessage, clearError };
 }
