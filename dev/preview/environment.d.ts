@@ -1,10 +1,5 @@
 declare module '*.css';
 
-declare module '*.ttf' {
-  const url: string;
-  export default url;
-}
-
 declare module '*.wasm' {
   const url: string;
   export default url;

@@ -1,12 +1,10 @@
 import './preview.css';
 
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import type { RecordEdit } from '@sunsill/core';
 import { App } from '@sunsill/mobile/src/app/App';
 import { startStore } from '@sunsill/mobile/src/app/startStore';
 import { commitEdits } from '@sunsill/mobile/src/store';
 import { registerRootComponent } from 'expo';
-import { loadAsync as loadFonts } from 'expo-font';
 import { enableScreens } from 'react-native-screens';
 
 import { ControlPanel } from './controls/ControlPanel';
@@ -15,8 +13,6 @@ import { createPreviewServices } from './createPreviewServices';
 async function startPreview() {
   // Detaches inactive tabs, which is the default on phones only.
   enableScreens();
-  // The phone projects link this font natively.
-  await loadFonts({ MaterialDesignIcons: iconFont });
   const services = await createPreviewServices();
   const store = startStore(services);
 

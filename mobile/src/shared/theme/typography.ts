@@ -3,12 +3,14 @@ import { Figtree_400Regular_Italic } from '@expo-google-fonts/figtree/400Regular
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { YoungSerif_400Regular } from '@expo-google-fonts/young-serif/400Regular';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 
 export const FONT_ASSETS = {
   Figtree_400Regular,
   Figtree_400Regular_Italic,
   Figtree_600SemiBold,
   Figtree_700Bold,
+  MaterialDesignIcons,
   YoungSerif_400Regular,
 };
 
