@@ -42,15 +42,18 @@ export function App({ services, store, windowMetrics = initialWindowMetrics }: A
   );
 }
 
+/** Sheets and dialogs use the inner portal host, so they can request a confirmation above them. */
 function AppContent() {
   return (
     <ThemeProvider>
       <SnackbarProvider>
         <Portal.Host>
           <ConfirmProvider>
-            <AppLoader>
-              <RootNavigator />
-            </AppLoader>
+            <Portal.Host>
+              <AppLoader>
+                <RootNavigator />
+              </AppLoader>
+            </Portal.Host>
           </ConfirmProvider>
         </Portal.Host>
       </SnackbarProvider>
