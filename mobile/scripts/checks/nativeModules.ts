@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 
 import { dependencies } from '../../package.json';
+import { dependencies as excludedDependencies } from '../../react-native.config';
 import { MOBILE_DIRECTORY } from '../directories';
 import { findPackageDirectory, type PhonePlatform, runPackageScript } from './tools';
 
@@ -9,7 +10,7 @@ const NATIVE_MANIFEST_PATTERN = /\.podspec$|^expo-module\.config\.json$/;
 const APP_SPEC_FILE_NAME = 'NativeLaunchThemeSpec.java';
 
 function needsAutolinking(packageName: string): boolean {
-  if (packageName === 'react-native') return false;
+  if (packageName === 'react-native' || packageName in excludedDependencies) return false;
   const fileNames = readdirSync(findPackageDirectory(packageName));
   return fileNames.some(fileName => NATIVE_MANIFEST_PATTERN.test(fileName));
 }
