@@ -53,7 +53,7 @@ test('Acceptance 3: offline, a photo leads to search and is saved with the plant
   await expect(app.getByText("Couldn't identify right now")).toBeVisible();
   await expect(app.getByRole('button', 'Pick a type')).toBeVisible();
   await app.pressButton('Search by name');
-  await app.fillField(SEARCH_FIELD, 'mother in laws tongue');
+  await app.getByRole('textbox', SEARCH_FIELD).pressSequentially('mother in laws tongue');
   await app.pressButton(/^Snake Plant,/);
 
   expect(await savePlant(app)).toMatchObject({

@@ -3,4 +3,4 @@ export { PetSafetyBadge } from './components/PetSafetyBadge';
 export { PetSafetyDetails } from './components/PetSafetyDetails';
 export { TraitRow } from './components/TraitRow';
 export { describePetSafety } from './describePetSafety';
-export { describeTrait, type Trait, TRAIT_VALUES, type TraitDisplay } from './traits';
+export { describeTrait, type Trait, TRAIT_VALUES } from './traits';

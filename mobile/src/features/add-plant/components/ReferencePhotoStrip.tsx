@@ -41,7 +41,7 @@ export function ReferencePhotoStrip({
     <>
       <ReferenceThumbnails
         {...thumbnailProps}
-        height={112}
+        height={urls.length === 1 ? 156 : 112}
         onError={url => setFailedUrls(previousUrls => [...previousUrls, url])}
       />
       <Sheet title={commonName} isOpen={isOpen} onClose={() => setIsOpen(false)}>
