@@ -7,12 +7,15 @@ import { intervalTextSchema } from '../../schedules';
 
 /** Describes the current season's water interval where it differs from a valid `intervalText`. */
 export function useSeasonHint(intervalText: string | undefined, seasonal: boolean) {
-  const { t } = useTranslation('plantForm');
+  const { t } = useTranslation(['plantForm', 'schedules']);
   const season = useAppSelector(selectSeason);
   const baseIntervalDays = intervalTextSchema.safeParse(intervalText).data;
   if (baseIntervalDays === undefined) return undefined;
 
   const { intervalDays } = getSeasonInterval({ type: 'water', baseIntervalDays, seasonal }, season);
   if (intervalDays === null || intervalDays === baseIntervalDays) return undefined;
-  return t('water.seasonal', { count: intervalDays, season: t(`water.seasons.${season}`) });
+  return t('water.seasonal', {
+    count: intervalDays,
+    season: t(`schedules:inlineSeason.${season}`),
+  });
 }
