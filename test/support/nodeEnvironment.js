@@ -4,6 +4,12 @@ const { TestEnvironment } = require('jest-environment-node');
 module.exports = class HostRealmEnvironment extends TestEnvironment {
   constructor(...args) {
     super(...args);
-    Object.assign(this.global, { ArrayBuffer, BigInt64Array, Float32Array, Uint8Array });
+    Object.assign(this.global, {
+      ArrayBuffer,
+      BigInt64Array,
+      Float32Array,
+      Uint8Array,
+      Uint8ClampedArray,
+    });
   }
 };
