@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getMembershipId, getScheduleId, putRecord } from '@sunsill/core';
+import { addDays, getMembershipId, getScheduleId, putRecord } from '@sunsill/core';
 
 export const DEFAULT_DAY = '2027-01-15';
 const DEFAULT_TIMESTAMP = Date.parse(DEFAULT_DAY);
@@ -66,5 +66,18 @@ export function putJournalEntry(plantId: string, fields = {}) {
     photoFileName: null,
     createdAt: DEFAULT_TIMESTAMP,
     ...fields,
+  });
+}
+
+/** A watering done `daysAgo` days before DEFAULT_DAY, one week after the previous one. */
+export function putWatering(plantId: string, daysAgo: number) {
+  const occurredOn = addDays(DEFAULT_DAY, -daysAgo);
+  return putRecord('careEvent', randomUUID(), {
+    plantId,
+    type: 'water',
+    action: 'done',
+    occurredOn,
+    previousCareOn: addDays(occurredOn, -7),
+    createdAt: Date.parse(occurredOn),
   });
 }

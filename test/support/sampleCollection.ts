@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { applyEdit, type RecordEdit, type TaggedRecord } from '@sunsill/core';
 
-import { addDays, applyEdit, putRecord, type RecordEdit, type TaggedRecord } from '@sunsill/core';
-
-import { DEFAULT_DAY, putJournalEntry, putPlant, putSchedule } from './editBuilders';
+import { DEFAULT_DAY, putJournalEntry, putPlant, putSchedule, putWatering } from './editBuilders';
 import { createMediaFileName } from './syncRecords';
 
 const JOURNAL_ENTRIES_PER_PLANT = 8;
@@ -10,18 +8,6 @@ const CARE_EVENTS_PER_PLANT = 40;
 
 export function applyEdits(edits: RecordEdit[]): TaggedRecord[] {
   return edits.map(edit => applyEdit(edit, undefined, Date.parse(DEFAULT_DAY))!);
-}
-
-export function putWatering(plantId: string, weekIndex: number) {
-  const occurredOn = addDays(DEFAULT_DAY, weekIndex * 7);
-  return putRecord('careEvent', randomUUID(), {
-    plantId,
-    type: 'water',
-    action: 'done',
-    occurredOn,
-    previousCareOn: addDays(occurredOn, -7),
-    createdAt: Date.parse(occurredOn),
-  });
 }
 
 function buildPlantHistory(): TaggedRecord[] {
@@ -33,7 +19,9 @@ function buildPlantHistory(): TaggedRecord[] {
     ...Array.from({ length: JOURNAL_ENTRIES_PER_PLANT }, () =>
       putJournalEntry(plant.id, { note, photoFileName: createMediaFileName() }),
     ),
-    ...Array.from({ length: CARE_EVENTS_PER_PLANT }, (_, index) => putWatering(plant.id, index)),
+    ...Array.from({ length: CARE_EVENTS_PER_PLANT }, (_, index) =>
+      putWatering(plant.id, 7 * index),
+    ),
   ]);
 }
 

@@ -1,5 +1,4 @@
-import { addDays, findSpeciesById, type Species } from '@sunsill/core';
-import { putCareEvent } from '@sunsill/core/src/care/edits/careEventEdits';
+import { findSpeciesById, type Species } from '@sunsill/core';
 import { suggestIllustrationId } from '@sunsill/mobile/src/shared/art/suggestIllustrationId';
 
 import {
@@ -9,6 +8,7 @@ import {
   putMembership,
   putPlant,
   putSchedule,
+  putWatering,
 } from './editBuilders';
 
 const START_DAY = '2026-09-01';
@@ -40,19 +40,6 @@ export function putSpeciesPlant(species: Species, fields = {}) {
     illustrationId: suggestIllustrationId(species),
     addedOn: START_DAY,
     ...fields,
-  });
-}
-
-export function putWatering(plantId: string, daysAgo: number) {
-  const occurredOn = addDays(DEFAULT_DAY, -daysAgo);
-  const createdAt = Date.parse(occurredOn);
-  return putCareEvent({
-    plantId,
-    type: 'water',
-    action: 'done',
-    occurredOn,
-    previousCareOn: null,
-    createdAt,
   });
 }
 
