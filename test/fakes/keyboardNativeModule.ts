@@ -4,5 +4,8 @@ import { NativeModules } from 'react-native';
 NativeModules.KeyboardController = {
   addListener: () => undefined,
   removeListeners: () => undefined,
+  preload: () => undefined,
+  setDefaultMode: () => undefined,
+  setInputMode: () => undefined,
   getConstants: () => ({}),
 };
