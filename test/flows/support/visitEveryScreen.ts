@@ -71,6 +71,6 @@ export async function visitEveryScreen(
   await inspectChildScreen(/^Rooms & Collections/, 'Groups', 'Kitchen');
   await inspectChildScreen(/^About/, 'About', 'Credits');
   await app.pressButton(/^Account/);
-  await inspectScreen('Account', 'Take your plants with you');
+  await inspectScreen('Account', 'Back up your plants');
   await inspectChildScreen('Sign in or create account', 'Sign in', 'Email address');
 }
