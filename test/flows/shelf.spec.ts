@@ -75,7 +75,7 @@ test('a search filters the shelf until it is closed', async ({ app }) => {
   const plants = app.getByRole('button', /^(Fern|Monty)/);
   await app.pressButton('Search your plants');
 
-  await app.fillField('Name or species', 'swiss cheese');
+  await app.getByRole('textbox', 'Name or species').pressSequentially('swiss cheese');
   await expect(plants).toHaveText([/Monty/]);
 
   await app.fillField('Name or species', 'cactus');

@@ -1,13 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { JournalEntry } from '@sunsill/core';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppNavigation } from '../../../shared/navigation';
 import { spacing } from '../../../shared/theme';
-import { Banner, Button, Column, SectionHeading, useContentPadding } from '../../../shared/ui';
+import { Banner, Column, FloatingButton, SectionHeading, useContentPadding } from '../../../shared/ui';
 import { useJournalEntries } from '../hooks/useJournalEntries';
+import { useNewEntryForm } from '../hooks/useNewEntryForm';
 import { JournalErrorBanner } from './JournalErrorBanner';
 import { TimelineRow } from './TimelineRow';
 
@@ -22,26 +22,21 @@ interface JournalTimelineProps {
 
 export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
   const { t } = useTranslation('journal');
-  const navigation = useAppNavigation();
-  const padding = useContentPadding();
+  const padding = useContentPadding({ hasFloatingButton: true });
   const { entries, hasFailed, loadNextPage } = useJournalEntries(plantId);
   const listRef = useRef<FlashListRef<JournalEntry>>(null);
 
-  /** Scrolls first, so that the new entry is in view when the form closes. */
-  function openEntryForm() {
+  const scrollToTimeline = useCallback(() => {
     const offset = (listRef.current?.getFirstItemOffset() ?? 0) - HEADING_CLEARANCE;
-    listRef.current?.scrollToOffset({ offset, animated: true });
-    navigation.navigate('JournalEntry', { plantId });
-  }
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, []);
+  const openEntryForm = useNewEntryForm(plantId, scrollToTimeline);
 
-  const addButton = (
-    <Button isCompact icon="plus" title={t('timeline.add')} onPress={openEntryForm} />
-  );
   const header = (
     <Column gap="md" style={styles.header}>
       {children}
       <View style={styles.heading}>
-        <SectionHeading title={t('timeline.title')} action={addButton} />
+        <SectionHeading title={t('timeline.title')} />
       </View>
       {hasFailed && <JournalErrorBanner />}
       {entries?.length === 0 && (
@@ -56,6 +51,7 @@ export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
   );
 
   return (
+<>
     <FlashList
       data={entries}
       keyExtractor={entry => entry.id}
@@ -69,6 +65,7 @@ export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
     />
+<FloatingButton icon="notebook-plus-outline" label={t('timeline.add')} onPress={openEntryForm} /></>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../shared/navigation';
@@ -12,13 +12,12 @@ export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>) {
   const { t } = useTranslation('shelf');
   const plantCount = useAppSelector(state => selectPlants(state).length);
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query ?? '');
   const addPlant = () => navigation.navigate('AddPlant');
 
   if (plantCount === 0) return <EmptyShelf onAddPlant={addPlant} />;
   return (
     <Screen header={<ShelfHeader plantCount={plantCount} query={query} onQueryChange={setQuery} />}>
-      <PlantList query={deferredQuery} />
+      <PlantList query={query ?? ''} />
       <FloatingButton icon="plus" label={t('addPlant')} onPress={addPlant} />
     </Screen>
   );
