@@ -11,7 +11,7 @@ async function savePhotoDisplay(app) {
   await app.pressButton('Monty');
   await app.pressButton('Edit plant');
   await app.pressButton('Add a photo');
-  await app.pickPhoto('Gallery', await drawPicture('monstera'));
+  await app.pickPhoto(/gallery$/i, await drawPicture('monstera'));
   await expect(app.getByRole('button', 'Change photo')).toBeVisible();
   await app.selectOption('My photo');
   await app.pressButton('Save');

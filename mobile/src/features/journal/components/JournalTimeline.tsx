@@ -53,6 +53,7 @@ export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
   return (
 <>
     <FlashList
+ ref={listRef}
       data={entries}
       keyExtractor={entry => entry.id}
       renderItem={({ item, index }) => (

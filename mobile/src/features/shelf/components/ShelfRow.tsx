@@ -35,7 +35,9 @@ function ArchBackground({ row, width }: { row: PlantRow; width: number }) {
 }
 
 export function ShelfRow({ row, title, width, columnCount }: PlantRowProps) {
-  const columnWidth = Math.floor((width - 2 * spacing.md) / columnCount);
+  // A user's first plants are drawn larger until they fill a shelf.
+  const isSparse = title === undefined && row.section.plants.length < columnCount;
+  const columnWidth = Math.floor((width - 2 * spacing.md) / (isSparse ? columnCount - 1 : columnCount));
   const imageSize = Math.round(columnWidth * IMAGE_TO_COLUMN_RATIO);
   return (
     <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
@@ -71,10 +73,10 @@ export function ShelfRow({ row, title, width, columnCount }: PlantRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.md },
-  firstRow: { paddingTop: spacing.xl },
+  firstRow: { paddingTop: spacing.xxl },
   lastRow: { marginBottom: spacing.lg },
   heading: { alignSelf: 'center', maxWidth: '56%', paddingBottom: spacing.xs },
   plank: { left: -PLANK_OVERHANG, position: 'absolute' },
-  toxicMark: { bottom: spacing.xs, position: 'absolute', right: spacing.sm },
+  toxicMark: { bottom: spacing.xs, left: '70%', position: 'absolute' },
   nickname: { marginTop: spacing.xl, paddingHorizontal: spacing.xs },
 });
