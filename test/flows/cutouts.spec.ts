@@ -29,7 +29,7 @@ test('choosing the photo display mode puts the cutout on the shelf', async ({ ap
 test('a cutout that failed offline can be retried', async ({ app, page }) => {
   await page.route(CUTOUT_URL, route => route.abort('internetdisconnected'), { times: 1 });
   await savePhotoDisplay(app);
-  await expect(app.getByText(/needs a connection.+isn.t kept/)).toBeVisible();
+  await expect(app.getByText(/offline.+isn.t kept/)).toBeVisible();
 
   await app.pressButton('Try again');
   await app.pressButton('Back');

@@ -9,7 +9,7 @@ import { requestCutout } from '../cutouts.thunks';
 
 /** Renders nothing unless the plant's cutout is pending or has failed. */
 export function CutoutBanner({ plant }: { plant: Plant }) {
-  const { t } = useTranslation(['plants', 'common']);
+  const { t } = useTranslation('plants');
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => selectCutoutStatus(state, plant));
   const failure = useAppSelector(state => selectCutoutFailure(state, plant));
@@ -18,20 +18,19 @@ export function CutoutBanner({ plant }: { plant: Plant }) {
   if (status === 'none' || status === 'ready' || !isPhotoStored) return null;
 
   const isPending = status === 'pending';
-  const reason = isPending ? t('cutout.duration') : t(`cutout.failures.${failure}`);
   return (
     <View aria-live="polite">
       <Banner
         icon="content-cut"
         color={isPending ? 'action' : 'alert'}
-        title={t(`cutout.${status}`)}
-        message={t('cutout.message', { reason })}
+        title={t(`cutout.${status}.title`)}
+        message={t(`cutout.${status}.message`, { reason: t(`cutout.failures.${failure}`) })}
       >
         <Button
           isCompact
           variant="tonal"
           icon="refresh"
-          title={isPending ? t('cutout.working') : t('common:retry')}
+          title={t(`cutout.${status}.button`)}
           isLoading={isPending}
           onPress={() => dispatch(requestCutout(plant.id))}
         />

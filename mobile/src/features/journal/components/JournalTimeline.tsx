@@ -5,7 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { Banner, Column, FloatingButton, SectionHeading, useContentPadding } from '../../../shared/ui';
+import {
+  Banner,
+  Column,
+  FloatingButton,
+  SectionHeading,
+  useContentPadding,
+} from '../../../shared/ui';
 import { useJournalEntries } from '../hooks/useJournalEntries';
 import { useNewEntryForm } from '../hooks/useNewEntryForm';
 import { JournalErrorBanner } from './JournalErrorBanner';
@@ -51,22 +57,27 @@ export function JournalTimeline({ plantId, children }: JournalTimelineProps) {
   );
 
   return (
-<>
-    <FlashList
- ref={listRef}
-      data={entries}
-      keyExtractor={entry => entry.id}
-      renderItem={({ item, index }) => (
-        <TimelineRow entry={item} isFirst={index === 0} isLast={index + 1 === entries?.length} />
-      )}
-      ListHeaderComponent={header}
-      contentContainerStyle={padding}
-      // The default would scroll a new first entry out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-    />
-<FloatingButton icon="notebook-plus-outline" label={t('timeline.add')} onPress={openEntryForm} /></>
+    <>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item, index }) => (
+          <TimelineRow entry={item} isFirst={index === 0} isLast={index + 1 === entries?.length} />
+        )}
+        ListHeaderComponent={header}
+        contentContainerStyle={padding}
+        // The default would scroll a new first entry out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+      />
+      <FloatingButton
+        icon="notebook-plus-outline"
+        label={t('timeline.add')}
+        onPress={openEntryForm}
+      />
+    </>
   );
 }
 

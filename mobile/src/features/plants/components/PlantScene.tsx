@@ -20,7 +20,7 @@ export function PlantScene({ plant }: { plant: Plant }) {
   const { id: plantId, photoFileName: fileName } = plant;
   return (
     <Column align="center">
-      <Column align="center" justify="flex-end" style={styles.stage}>
+      <Column align="center" justify="flex-end" style={styles.imageArea}>
         <View style={[styles.arch, { backgroundColor: createTint(colors.action) }]} />
         <PlantImage plant={plant} size={IMAGE_SIZE} />
         {fileName !== null && (
@@ -42,7 +42,7 @@ export function PlantScene({ plant }: { plant: Plant }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { height: ARCH_SIZE, width: PLANK_WIDTH },
+  imageArea: { height: ARCH_SIZE, width: PLANK_WIDTH },
   arch: {
     borderTopLeftRadius: ARCH_SIZE / 2,
     borderTopRightRadius: ARCH_SIZE / 2,

@@ -37,7 +37,9 @@ function ArchBackground({ row, width }: { row: PlantRow; width: number }) {
 export function ShelfRow({ row, title, width, columnCount }: PlantRowProps) {
   // A user's first plants are drawn larger until they fill a shelf.
   const isSparse = title === undefined && row.section.plants.length < columnCount;
-  const columnWidth = Math.floor((width - 2 * spacing.md) / (isSparse ? columnCount - 1 : columnCount));
+  const columnWidth = Math.floor(
+    (width - 2 * spacing.md) / (isSparse ? columnCount - 1 : columnCount),
+  );
   const imageSize = Math.round(columnWidth * IMAGE_TO_COLUMN_RATIO);
   return (
     <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
