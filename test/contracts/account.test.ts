@@ -181,6 +181,12 @@ describe('account deletion', () => {
     expect(device.nicknames).toEqual(['Monty']);
   });
 
+  test('kept plants count as not backed up', async () => {
+    await device.store.dispatch(deleteAccount('keep'));
+
+    expect(device.syncState.changeCount).toBe(1);
+  });
+
   test('a failed request removes nothing', async () => {
     device.interceptNextRequest('/account', dropRequest);
 

@@ -1,8 +1,9 @@
 import { deleteRecord } from '@sunsill/core';
 import { signOut, startSession } from '@sunsill/mobile/src/features/sync';
+import { selectSchedules } from '@sunsill/mobile/src/store';
 
 import { createUniqueEmail } from '../support/accountClient';
-import { putPlant } from '../support/editBuilders';
+import { putJournalEntry, putPlant, putSchedule } from '../support/editBuilders';
 import { setUpTestServer } from '../support/sharedTestServer';
 import { SyncDevice } from '../support/SyncDevice';
 
@@ -81,6 +82,39 @@ test('tombstones alone need no choice and stay out of the second account', async
 
   expect(result).toBe('started');
   expect(await secondAccountDevice.readAllRecords()).toMatchObject([{ nickname: 'Fern' }]);
+});
+
+test('a deleted plant and its journal stay out of the second account', async () => {
+  const entry = putJournalEntry(monty.id, { note: 'Private' });
+  await device.commitEdits([entry, deleteRecord('plant', monty.id), putPlant({ nickname: 'Ivy' })]);
+  await device.store.dispatch(signOut('keep'));
+
+  await device.signIn(secondEmail, 'keep');
+  await secondAccountDevice.runSync();
+
+  const records = await secondAccountDevice.readAllRecords();
+  expect(records.map(record => record.nickname).sort()).toEqual(['Fern', 'Ivy']);
+});
+
+test('a plant deleted in the second account survives a switch back to the first', async () => {
+  await device.signIn(secondEmail, 'keep');
+  await device.commitEdits([deleteRecord('plant', monty.id)]);
+
+  await device.signIn(firstEmail, 'keep');
+
+  expect(device.nicknames).toEqual(['Fern', 'Monty']);
+});
+
+test('an all-plants schedule that a guest deleted does not delete that of the account', async () => {
+  const schedule = putSchedule();
+  await device.commitEdits([schedule]);
+  await device.runSync();
+  const guestDevice = await SyncDevice.create(server, [schedule]);
+  await guestDevice.commitEdits([deleteRecord('schedule', schedule.id)]);
+
+  await guestDevice.signIn(firstEmail);
+
+  expect(selectSchedules(guestDevice.store.getState())).toHaveLength(1);
 });
 
 test('a response for the first account that arrives after the switch is discarded', async () => {

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 
 import { deleteRecord, MISSING_MEDIA_PAGE_SIZE, updateRecord } from '@sunsill/core';
 import { fetchMissingMedia } from '@sunsill/mobile/src/api/media.service';
@@ -179,6 +179,29 @@ describe('download', () => {
     downloadFile.mockRestore();
     await target.relaunch();
     await target.runSync();
+
+    expect(await target.listPhotos()).toEqual(fileNames);
+  });
+
+  test('photos arrive after the media directory was temporarily unavailable', async () => {
+    const fileNames = await addPhotos(source, 2);
+    await source.runSync();
+    const directory = `${server.settings.MEDIA_DIRECTORY}/${source.syncState.link.accountId}`;
+    await rename(directory, `${directory}.unmounted`);
+    const target = await SyncDevice.createSignedIn(server, email);
+
+    await rename(`${directory}.unmounted`, directory);
+    await target.runSync();
+
+    expect(await target.listPhotos()).toEqual(fileNames);
+  });
+
+  test('a database restored without its photos and token downloads them after sign-in', async () => {
+    const fileNames = await addPhotos(source, 2);
+    await source.runSync();
+    const target = await SyncDevice.create(server, [], { database: source.services.database });
+
+    await target.signIn(email);
 
     expect(await target.listPhotos()).toEqual(fileNames);
   });

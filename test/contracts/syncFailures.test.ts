@@ -1,9 +1,9 @@
-import { SYNC_VERSION } from '@sunsill/core';
+import { SYNC_PAGE_MAX_RECORDS, SYNC_VERSION } from '@sunsill/core';
 import { AxiosError } from 'axios';
 
 import { createUniqueEmail } from '../support/accountClient';
 import { startDatabaseProxy } from '../support/databaseProxy';
-import { putPlant } from '../support/editBuilders';
+import { putGroup, putPlant } from '../support/editBuilders';
 import { setUpTestServer } from '../support/sharedTestServer';
 import { spawnTestServer } from '../support/spawnTestServer';
 import { dropRequest, dropResponse, SyncDevice } from '../support/SyncDevice';
@@ -72,6 +72,44 @@ test('a rejected record stays queued and blocks no other', async () => {
 
   expect(device.syncState).toMatchObject({ failure: 'rejected', changeCount: 1 });
   expect(await restoreNicknames()).toEqual(['Fern']);
+});
+
+describe('a received record that this app version cannot parse', () => {
+  let device: SyncDevice;
+
+  function setStoredLight(light: string) {
+    return server.dataSource.query(
+      `UPDATE records SET record = record::jsonb || $1 WHERE account_id = $2 AND id = $3`,
+      [{ light }, device.syncState.link.accountId, monty.id],
+    );
+  }
+
+  beforeEach(async () => {
+    device = await SyncDevice.createSignedIn(server, email);
+    const fullPage = Array.from({ length: SYNC_PAGE_MAX_RECORDS }, () => putGroup('room', 'Hall'));
+    const otherDevice = await SyncDevice.createSignedIn(server, email);
+    await otherDevice.commitEdits([monty, ...fullPage, fern]);
+    await otherDevice.runSync();
+    await setStoredLight('unsupported');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    await device.runSync();
+  });
+
+  test('blocks no later page', () => {
+    expect(device.nicknames).toEqual(['Fern']);
+  });
+
+  test('asks for an update', () => {
+    expect(device.syncStatus).toBe('outdated');
+  });
+
+  test('arrives once it can be parsed', async () => {
+    await setStoredLight('low');
+
+    await device.runSync();
+
+    expect(device.nicknames).toEqual(['Fern', 'Monty']);
+  });
 });
 
 test('a server restored from a backup receives every record again', async () => {

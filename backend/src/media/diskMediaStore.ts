@@ -1,7 +1,8 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { ignoreMissingFile } from '../files/missingFile';
 import type { MediaStore } from './mediaStore';
 
 /** Stores each file as `<rootDirectory>/<accountId>/<fileName>`. Callers validate `fileName`. */
@@ -22,10 +23,10 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     },
 
     readFile: (accountId, fileName) =>
-      readFile(resolvePath(accountId, fileName)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+      readFile(resolvePath(accountId, fileName)).catch(ignoreMissingFile),
+
+    readFileSize: (accountId, fileName) =>
+      stat(resolvePath(accountId, fileName)).then(({ size }) => size, ignoreMissingFile),
 
     deleteFile: (accountId, fileName) => rm(resolvePath(accountId, fileName), { force: true }),
 

@@ -28,7 +28,7 @@ export function createMediaRouter(dependencies: AppDependencies): Router {
   router.get('/media/missing', async (request, response) => {
     const { after } = parseInput(pageQuerySchema, request.query);
     const { accountId } = getSession(response);
-    response.json(await listMissingMedia(dependencies.dataSource, accountId, after));
+    response.json(await listMissingMedia(dependencies, accountId, after));
   });
 
   router.get('/media/:fileName', async (request, response) => {

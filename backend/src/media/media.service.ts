@@ -1,5 +1,5 @@
 import { MISSING_MEDIA_PAGE_SIZE, type MissingMediaResponse } from '@sunsill/core';
-import { type DataSource, type EntityManager, IsNull, MoreThan, Not } from 'typeorm';
+import { type EntityManager, IsNull, MoreThan, Not } from 'typeorm';
 
 import { runWithAccountLock } from '../account/accountLock';
 import type { AppDependencies } from '../app/dependencies';
@@ -57,13 +57,30 @@ export async function readMediaFile(
   throw new ApiError('not_found', 'The account has no media file with this name.');
 }
 
+/** Marks as stored those of `fileNames` that the store has. Returns true if there are any. */
+async function recoverStoredFiles(
+  { dataSource, mediaStore }: AppDependencies,
+  accountId: string,
+  fileNames: string[],
+): Promise<boolean> {
+  let hasRecoveredFiles = false;
+  for (const fileName of fileNames) {
+    const byteCount = await mediaStore.readFileSize(accountId, fileName);
+    if (byteCount === null) continue;
+    const criteria = { accountId, fileName, referenceCount: MoreThan(0) };
+    await dataSource.manager.update(MediaFileEntity, criteria, { byteCount });
+    hasRecoveredFiles = true;
+  }
+  return hasRecoveredFiles;
+}
+
 /** Lists one page of the files that live records reference and the store lacks. */
 export async function listMissingMedia(
-  { manager }: DataSource,
+  dependencies: AppDependencies,
   accountId: string,
   afterFileName = '',
 ): Promise<MissingMediaResponse> {
-  const rows = await manager.find(MediaFileEntity, {
+  const rows = await dependencies.dataSource.manager.find(MediaFileEntity, {
     where: {
       accountId,
       fileName: MoreThan(afterFileName),
@@ -73,8 +90,11 @@ export async function listMissingMedia(
     order: { fileName: 'ASC' },
     take: MISSING_MEDIA_PAGE_SIZE + 1,
   });
-  return {
-    fileNames: rows.slice(0, MISSING_MEDIA_PAGE_SIZE).map(row => row.fileName),
-    hasMore: rows.length > MISSING_MEDIA_PAGE_SIZE,
-  };
+  const fileNames = rows.slice(0, MISSING_MEDIA_PAGE_SIZE).map(row => row.fileName);
+
+  // Rows are stale after a storage outage or a database restore, and no device downloads a listed file.
+  if (await recoverStoredFiles(dependencies, accountId, fileNames)) {
+    return listMissingMedia(dependencies, accountId, afterFileName);
+  }
+  return { fileNames, hasMore: rows.length > MISSING_MEDIA_PAGE_SIZE };
 }

@@ -1,21 +1,37 @@
-import { listMediaFileNames, type TaggedRecord } from '@sunsill/core';
+import { listDeletedPlantIds, listMediaFileNames, type TaggedRecord } from '@sunsill/core';
 import type { EntityManager } from 'typeorm';
 
-interface RecordChanges {
-  accepted: TaggedRecord[];
-  /** The stored versions that `accepted` overwrites. */
-  replaced: TaggedRecord[];
+import { readStoredVersions } from '../sync/record.repository';
+
+/** The references that the records affected by a write hold, with one element for each. */
+interface ReferenceChange {
+  before: string[];
+  after: string[];
+}
+
+/** Lists the files that `records` reference. The journal of a deleted plant references none. */
+export async function readMediaReferences(
+  manager: EntityManager,
+  accountId: string,
+  records: TaggedRecord[],
+): Promise<string[]> {
+  const parents = records.flatMap(({ kind, record }) =>
+    kind === 'journalEntry' && record.photoFileName
+      ? [{ kind: 'plant' as const, record: { id: record.plantId } }]
+      : [],
+  );
+  const plants = parents.length > 0 ? await readStoredVersions(manager, accountId, parents) : [];
+  const deletedPlantIds = new Set(listDeletedPlantIds(plants));
+  return records
+    .filter(({ kind, record }) => kind !== 'journalEntry' || !deletedPlantIds.has(record.plantId))
+    .flatMap(listMediaFileNames);
 }
 
 /** Returns `[fileName, delta]` for each file whose reference count changes. */
-function listReferenceDeltas({ accepted, replaced }: RecordChanges): [string, number][] {
+function listReferenceDeltas({ before, after }: ReferenceChange): [string, number][] {
   const deltas = new Map<string, number>();
-  for (const fileName of accepted.flatMap(listMediaFileNames)) {
-    deltas.set(fileName, (deltas.get(fileName) ?? 0) + 1);
-  }
-  for (const fileName of replaced.flatMap(listMediaFileNames)) {
-    deltas.set(fileName, (deltas.get(fileName) ?? 0) - 1);
-  }
+  for (const fileName of after) deltas.set(fileName, (deltas.get(fileName) ?? 0) + 1);
+  for (const fileName of before) deltas.set(fileName, (deltas.get(fileName) ?? 0) - 1);
   return [...deltas].filter(([, delta]) => delta !== 0);
 }
 
@@ -26,9 +42,9 @@ function listReferenceDeltas({ accepted, replaced }: RecordChanges): [string, nu
 export async function updateMediaReferences(
   manager: EntityManager,
   accountId: string,
-  changes: RecordChanges,
+  change: ReferenceChange,
 ): Promise<boolean> {
-  const deltas = listReferenceDeltas(changes);
+  const deltas = listReferenceDeltas(change);
   if (deltas.length === 0) return false;
 
   await manager.query(

@@ -4,6 +4,8 @@ export interface MediaStore {
   writeFile(accountId: string, fileName: string, bytes: Buffer): Promise<void>;
   /** Resolves to null if the file does not exist. */
   readFile(accountId: string, fileName: string): Promise<Buffer | null>;
+  /** Resolves to the size in bytes, or to null if the file does not exist. */
+  readFileSize(accountId: string, fileName: string): Promise<number | null>;
   deleteFile(accountId: string, fileName: string): Promise<void>;
   deleteAccountFiles(accountId: string): Promise<void>;
 }

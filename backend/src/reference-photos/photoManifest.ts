@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
-import { ignoreMissingFile } from './missingFile';
+import { ignoreMissingFile } from '../files/missingFile';
 
 export const PHOTO_SUBDIRECTORY = 'photos';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { findSpeciesByScientificName, type PhotoCredit } from '@sunsill/core';
 
-import { ignoreMissingFile } from './missingFile';
+import { ignoreMissingFile } from '../files/missingFile';
 import { getManifestVersion, type ManifestRow, readManifest } from './photoManifest';
 
 export const REFERENCE_PHOTO_ROUTE = '/reference-photos';

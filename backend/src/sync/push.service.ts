@@ -1,5 +1,6 @@
 import {
   getRecordKey,
+  listDeletedPlantIds,
   type RejectedRecord,
   shouldReplaceRecord,
   type TaggedRecord,
@@ -7,9 +8,9 @@ import {
 import type { EntityManager } from 'typeorm';
 
 import { AccountEntity, type AccountRow } from '../account/account.entity';
-import { updateMediaReferences } from '../media/mediaReferences';
+import { readMediaReferences, updateMediaReferences } from '../media/mediaReferences';
 import { allocateRevisions } from './cursor.service';
-import { readStoredVersions, writeRecords } from './record.repository';
+import { readJournalEntries, readStoredVersions, writeRecords } from './record.repository';
 
 export interface PushResult {
   /** The account's revision before and after the push. */
@@ -61,6 +62,25 @@ function planMerge(incoming: TaggedRecord[], stored: TaggedRecord[], remainingQu
   return { accepted, replaced, rejected, insertCount };
 }
 
+/** Writes the accepted records and their media references. Returns `hasReleasedMedia`. */
+async function writeMerge(
+  manager: EntityManager,
+  accountId: string,
+  { accepted, replaced }: { accepted: TaggedRecord[]; replaced: TaggedRecord[] },
+  firstRevision: number,
+): Promise<boolean> {
+  // Deleting or restoring a plant also changes the references of its unedited journal entries.
+  const plantIds = listDeletedPlantIds([...accepted, ...replaced]);
+  const entries = await readJournalEntries(manager, accountId, plantIds);
+  const acceptedKeys = new Set(accepted.map(getKey));
+  const uneditedEntries = entries.filter(entry => !acceptedKeys.has(getKey(entry)));
+
+  const before = await readMediaReferences(manager, accountId, [...replaced, ...uneditedEntries]);
+  await writeRecords(manager, accountId, accepted, firstRevision);
+  const after = await readMediaReferences(manager, accountId, [...accepted, ...uneditedEntries]);
+  return updateMediaReferences(manager, accountId, { before, after });
+}
+
 export function createEmptyPushResult({ revision }: AccountRow): PushResult {
   return { previousRevision: revision, revision, rejected: [], hasReleasedMedia: false };
 }
@@ -75,14 +95,14 @@ export async function pushRecords(
   const incoming = [...indexByKey(records).values()];
   const stored = await readStoredVersions(manager, account.id, incoming);
   const remainingQuota = recordQuota - account.recordCount;
-  const { accepted, replaced, rejected, insertCount } = planMerge(incoming, stored, remainingQuota);
+  const merge = planMerge(incoming, stored, remainingQuota);
+  const { accepted, rejected, insertCount } = merge;
   if (accepted.length === 0) return { ...createEmptyPushResult(account), rejected };
 
   const range = await allocateRevisions(manager, account, accepted.length);
   const revision = range.lastRevision;
   const recordCount = account.recordCount + insertCount;
-  await writeRecords(manager, account.id, accepted, range.firstRevision);
   await manager.update(AccountEntity, { id: account.id }, { revision, recordCount });
-  const hasReleasedMedia = await updateMediaReferences(manager, account.id, { accepted, replaced });
+  const hasReleasedMedia = await writeMerge(manager, account.id, merge, range.firstRevision);
   return { previousRevision: account.revision, revision, rejected, hasReleasedMedia };
 }

@@ -1,14 +1,14 @@
-import type { TaggedRecord } from '@sunsill/core';
+import type { RecordKind, TaggedRecord } from '@sunsill/core';
 import type { EntityManager } from 'typeorm';
 
 // Table statistics lag behind an account's first upload, so the planner expects few rows and would
-// read the whole account for every page. Both reads are written to leave it only an index scan.
+// read the whole account for every page. The per-page reads leave it only an index scan.
 
 /** Returns the stored version of each of `records` that has one. */
 export function readStoredVersions(
   manager: EntityManager,
   accountId: string,
-  records: TaggedRecord[],
+  records: { kind: RecordKind; record: { id: string } }[],
 ): Promise<TaggedRecord[]> {
   return manager.query(
     `SELECT kind, record FROM unnest($2::uuid[], $3::text[]) AS requested (id, kind)
@@ -17,6 +17,20 @@ export function readStoredVersions(
        WHERE account_id = $1 AND id = requested.id AND kind = requested.kind LIMIT 1
      ) AS stored`,
     [accountId, records.map(({ record }) => record.id), records.map(({ kind }) => kind)],
+  );
+}
+
+/** Scans the account, which is affordable because plants are rarely deleted or restored. */
+export async function readJournalEntries(
+  manager: EntityManager,
+  accountId: string,
+  plantIds: string[],
+): Promise<TaggedRecord[]> {
+  if (plantIds.length === 0) return [];
+  return manager.query(
+    `SELECT kind, record FROM records
+     WHERE account_id = $1 AND kind = 'journalEntry' AND record ->> 'plantId' = ANY($2)`,
+    [accountId, plantIds],
   );
 }
 

@@ -4,6 +4,7 @@ import {
   type SyncRequest,
   type SyncResponse,
   type TaggedRecord,
+  takeSyncPage,
 } from '@sunsill/core';
 import type { DataSource } from 'typeorm';
 
@@ -41,15 +42,17 @@ async function pullChanges(
   lastSyncAt: number,
   push: PushResult,
 ): Promise<Omit<SyncResponse, 'rejected'>> {
-  const range = { after: lastSyncAt, through: push.previousRevision, limit: SYNC_PAGE_MAX_RECORDS };
+  const limit = SYNC_PAGE_MAX_RECORDS + 1;
+  const range = { after: lastSyncAt, through: push.previousRevision, limit };
   const rows =
     range.after < range.through ? await readRevisionRange(manager, accountId, range) : [];
-  const pageEnd = rows[SYNC_PAGE_MAX_RECORDS - 1]?.revision ?? range.through;
-  const hasMore = pageEnd < range.through;
+  const page = takeSyncPage(rows);
+  const pageEnd = page.at(-1)?.revision ?? lastSyncAt;
+  const hasMore = page.length < rows.length;
   return {
     lastSyncAt: hasMore ? pageEnd : push.revision,
     hasMore,
-    records: rows.map(({ kind, record }) => ({ kind, record })),
+    records: page.map(({ kind, record }) => ({ kind, record })),
   };
 }
 

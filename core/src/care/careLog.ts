@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { countDaysBetween, type Day } from '../calendar';
 import type { CareAction, CareEvent, Plant } from '../records';
 import { isLive } from './careRecords';
 import { groupBy } from './groupBy';
@@ -11,6 +11,9 @@ export type CareCompletion = CareEvent & { action: Exclude<CareAction, 'snoozed'
 
 /** The last 12 hex digits of a UUID v4 are random: enough to tell one user's plants apart. */
 const PLANT_ID_SUFFIX_LENGTH = 12;
+
+/** Time zones span 26 hours, so a correct clock elsewhere can be two calendar days ahead. */
+const MAX_TIME_ZONE_LEAD_DAYS = 2;
 
 export function getTaskId({ plantId, type }: TaskTarget): string {
   return `${plantId}:${type}`;
@@ -39,8 +42,20 @@ export function getDuplicateKey(event: CareEvent): string {
   return `${getTaskId(event)}:${event.occurredOn}:${category}`;
 }
 
-export function groupEventsByTaskId(events: readonly CareEvent[]): Map<string, CareEvent[]> {
-  return groupBy(events.filter(isLive), getTaskId);
+/** True for a day stored under a clock set far ahead, which must not hide a task until then. */
+export function isClockError(storedDay: Day, today: Day): boolean {
+  return storedDay > today && countDaysBetween(today, storedDay) > MAX_TIME_ZONE_LEAD_DAYS;
+}
+
+/** Omits tombstones and the events that `isClockError` identifies. */
+export function groupEventsByTaskId(
+  events: readonly CareEvent[],
+  today: Day,
+): Map<string, CareEvent[]> {
+  const validEvents = events.filter(
+    event => isLive(event) && !isClockError(event.occurredOn, today),
+  );
+  return groupBy(validEvents, getTaskId);
 }
 
 /** Among completions of the same day, `done` outranks `skipped`. */

@@ -19,7 +19,7 @@ export interface CareRecords {
   collections: readonly Group[];
   memberships: readonly Membership[];
   schedules: readonly Schedule[];
-  /** Per plant and type, at least the events on or after the latest done or skipped day. */
+  /** Per plant and type, at least the events since the latest done or skipped day up to today. */
   careEvents: readonly CareEvent[];
   preferences: Preferences;
 }

@@ -1,6 +1,6 @@
-import { addDays, countDaysBetween, type Day, getLatestDay } from '../calendar';
+import { addDays, type Day, getLatestDay } from '../calendar';
 import type { CareEvent, Preferences } from '../records';
-import { findLatestEventDay } from './careLog';
+import { findLatestEventDay, isClockError } from './careLog';
 import type { Coverage } from './coverage';
 import { deferPastWinter, dependsOnSeason } from './intervals';
 
@@ -10,7 +10,7 @@ export type DueReason = 'first' | 'interval' | 'snoozed' | 'rescheduled' | 'spri
 export interface TaskInput {
   plantId: string;
   coverage: Coverage;
-  /** The live events of this plant and type. */
+  /** This task's group from `groupEventsByTaskId`. */
   events: readonly CareEvent[];
   preferences: Preferences;
   today: Day;
@@ -19,14 +19,6 @@ export interface TaskInput {
 interface DueDay {
   dueOn: Day;
   dueReason: DueReason;
-}
-
-/** Time zones span 26 hours, so a correct clock elsewhere can be two calendar days ahead. */
-const MAX_TIME_ZONE_LEAD_DAYS = 2;
-
-/** True for a day stored under a clock set far ahead, which must not hide a task until then. */
-function isClockError(storedDay: Day, today: Day): boolean {
-  return storedDay > today && countDaysBetween(today, storedDay) > MAX_TIME_ZONE_LEAD_DAYS;
 }
 
 function applyLowerBound(due: DueDay, lowerBound: Day | null, dueReason: DueReason): DueDay {
@@ -52,10 +44,7 @@ export function getDueDay(
   const ruleStartDay = getRuleStartDay(input);
   const snoozedOn = findLatestEventDay(
     events,
-    event =>
-      event.action === 'snoozed' &&
-      event.previousCareOn === previousCareOn &&
-      !isClockError(event.occurredOn, today),
+    event => event.action === 'snoozed' && event.previousCareOn === previousCareOn,
   );
 
   let due: DueDay = previousCareOn

@@ -1,4 +1,4 @@
-export { type CareCompletion, listCareHistory } from './careLog';
+export { type CareCompletion, getTaskId, listCareHistory } from './careLog';
 export type { CareContext, CareRecords } from './careRecords';
 export { createCoverageLookup, listScheduleUsages, type ScheduleUsage } from './coverage';
 export {

@@ -60,7 +60,7 @@ function deriveTask(input: TaskInput): CareTask {
 export function deriveTasks(records: CareRecords, today: Day): CareTask[] {
   const { preferences } = records;
   const listCoverages = createCoverageLookup(records);
-  const eventsByTaskId = groupEventsByTaskId(records.careEvents);
+  const eventsByTaskId = groupEventsByTaskId(records.careEvents, today);
 
   const tasks: CareTask[] = [];
   for (const plant of records.plants.filter(isLive)) {

@@ -47,3 +47,9 @@ export function listMediaFileNames({ kind, record }: TaggedRecord): string[] {
   }
   return kind === 'journalEntry' && record.photoFileName ? [record.photoFileName] : [];
 }
+
+export function listDeletedPlantIds(records: readonly TaggedRecord[]): string[] {
+  return records
+    .filter(({ kind, record }) => kind === 'plant' && record.deletedAt !== null)
+    .map(({ record }) => record.id);
+}

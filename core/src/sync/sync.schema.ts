@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../calendar';
 import { SYNC_PAGE_MAX_RECORDS } from './syncPage';
 
-/** Increment when a record kind, field or enum value is added: older schemas strip or reject it. */
+/** Increment when a record kind, field or valid value is added: older schemas strip or reject it. */
 export const SYNC_VERSION = 1;
 
 /** The `lastSyncAt` of a device that has received nothing from the account. */

@@ -3,6 +3,7 @@ import { PHOTO_JPEG_QUALITY } from '@sunsill/core';
 import type { Database } from '../platform/Database';
 import type { FileStore } from '../platform/FileStore';
 import type { Services } from '../platform/Services';
+import { DELETED_PLANT_IDS_SQL } from './records.repository';
 
 const THUMBNAIL_PREFIX = 'thumbnail-';
 const THUMBNAIL_EDGE_PIXELS = 560;
@@ -31,18 +32,30 @@ export async function listStoredMedia(fileStore: FileStore): Promise<string[]> {
   return fileNames.filter(fileName => !fileName.startsWith(THUMBNAIL_PREFIX));
 }
 
+/** Also lists an image of which only the thumbnail exists, as after an interrupted write. */
+export async function listUnreferencedMedia({
+  database,
+  fileStore,
+}: Pick<Services, 'database' | 'fileStore'>): Promise<string[]> {
+  const referenced = new Set(await readReferencedMedia(database));
+  const fileNames = await fileStore.listFileNames();
+  const imageNames = new Set(fileNames.map(fileName => fileName.replace(THUMBNAIL_PREFIX, '')));
+  return [...imageNames].filter(fileName => !referenced.has(fileName));
+}
+
 /** Never rejects: a file that remains is unreferenced and is deleted at the next launch. */
 export async function deleteMediaFiles(fileStore: FileStore, fileNames: string[]): Promise<void> {
   const allFileNames = [...fileNames, ...fileNames.map(getThumbnailFileName)];
   await Promise.allSettled(allFileNames.map(fileName => fileStore.deleteFile(fileName)));
 }
 
-/** Reads the name of every media file that a live record references. */
+/** Reads the files that live records reference. The journal of a deleted plant references none. */
 export async function readReferencedMedia(database: Database): Promise<string[]> {
   const rows = await database.query<{ fileName: string | null }>(
     `SELECT photoFileName AS fileName FROM plants WHERE deletedAt IS NULL
      UNION SELECT cutoutFileName FROM plants WHERE deletedAt IS NULL
-     UNION SELECT photoFileName FROM journalEntries WHERE deletedAt IS NULL`,
+     UNION SELECT photoFileName FROM journalEntries
+       WHERE deletedAt IS NULL AND plantId NOT IN (${DELETED_PLANT_IDS_SQL})`,
   );
   return rows.map(row => row.fileName).filter(fileName => fileName !== null);
 }

@@ -1,8 +1,8 @@
 import { getRecordKey, RECORD_KINDS, type RecordKind, type TaggedRecord } from '@sunsill/core';
 
 import type { Database, SqlStatement } from '../platform/Database';
+import { readRecordsByKey } from './records.repository';
 import { RECORD_TABLES } from './recordTables';
-import { readRecordsByKey } from './syncedRecords.repository';
 
 export interface OutboxEntry {
   /** Increases with every enqueue, including that of a record that is already queued. */
@@ -17,11 +17,13 @@ export function createEnqueueStatement({ kind, record }: TaggedRecord): SqlState
   };
 }
 
+/** Replaces the outbox with one entry for each stored record. */
 export function createEnqueueAllStatements(): SqlStatement[] {
-  return RECORD_KINDS.map(kind => ({
-    sql: `INSERT OR IGNORE INTO outbox (kind, id) SELECT ?, id FROM ${RECORD_TABLES[kind].name}`,
+  const insertStatements = RECORD_KINDS.map(kind => ({
+    sql: `INSERT INTO outbox (kind, id) SELECT ?, id FROM ${RECORD_TABLES[kind].name}`,
     parameters: [kind],
   }));
+  return [{ sql: 'DELETE FROM outbox' }, ...insertStatements];
 }
 
 /** The sequences are inlined because a page can exceed the limit of 999 parameters. */

@@ -1,9 +1,11 @@
-import type { RecordKind, RecordOf, TaggedRecord } from '@sunsill/core';
+import { getRecordKey, type RecordKind, type RecordOf, type TaggedRecord } from '@sunsill/core';
 
 import type { Database, SqlStatement } from '../platform/Database';
 import { decodeRow, encodeRow, RECORD_TABLES } from './recordTables';
 
 export const MAX_SQL_PARAMETERS = 999;
+
+export const DELETED_PLANT_IDS_SQL = 'SELECT id FROM plants WHERE deletedAt IS NOT NULL';
 
 export function createPlaceholders(count: number): string {
   return Array(count).fill('?').join(', ');
@@ -27,21 +29,22 @@ export async function readRecords<Kind extends RecordKind>(
   return rows.map(row => decodeRow(kind, row));
 }
 
-/** Reads the stored versions, tombstones included. References without one are omitted. */
-export async function readRecordsByReference(
+/** Reads the stored versions, tombstones included, indexed by `getRecordKey`. */
+export async function readRecordsByKey(
   database: Database,
   references: { kind: RecordKind; id: string }[],
-): Promise<TaggedRecord[]> {
-  const found: TaggedRecord[] = [];
+): Promise<Map<string, TaggedRecord>> {
+  const recordsByKey = new Map<string, TaggedRecord>();
   for (const kind of new Set(references.map(reference => reference.kind))) {
     const ids = references.filter(reference => reference.kind === kind).map(({ id }) => id);
     for (const chunk of splitIntoChunks(ids, MAX_SQL_PARAMETERS)) {
       const clause = `WHERE id IN (${createPlaceholders(chunk.length)})`;
-      const records = await readRecords(database, kind, clause, chunk);
-      found.push(...records.map(record => ({ kind, record }) as TaggedRecord));
+      for (const record of await readRecords(database, kind, clause, chunk)) {
+        recordsByKey.set(getRecordKey(kind, record.id), { kind, record } as TaggedRecord);
+      }
     }
   }
-  return found;
+  return recordsByKey;
 }
 
 /** Packs as many rows into each statement as fit, since compiling one costs more than a row. */

@@ -1,7 +1,7 @@
 import { applyEdit, getRecordKey, type RecordEdit, type TaggedRecord } from '@sunsill/core';
 
 import { createEnqueueStatement } from '../data/outbox.repository';
-import { readRecordsByReference } from '../data/records.repository';
+import { readRecordsByKey } from '../data/records.repository';
 import { clockTicked, readClock } from './clock.slice';
 import type { AppThunk, RootState, ThunkContext } from './types';
 import { writeRecords } from './writeRecords';
@@ -12,10 +12,7 @@ type EditPlanner = (
   context: ThunkContext,
 ) => RecordEdit[] | Promise<RecordEdit[]>;
 
-function applyEdits(edits: RecordEdit[], storedRecords: TaggedRecord[], now: number) {
-  const stored = new Map(
-    storedRecords.map(tagged => [getRecordKey(tagged.kind, tagged.record.id), tagged]),
-  );
+function applyEdits(edits: RecordEdit[], stored: Map<string, TaggedRecord>, now: number) {
   const edited = new Map<string, TaggedRecord>();
   for (const edit of edits) {
     const key = getRecordKey(edit.kind, edit.id);
@@ -37,7 +34,7 @@ export function commitEdits(edits: RecordEdit[] | EditPlanner): AppThunk<Promise
     context.writeLock.runExclusive(async () => {
       dispatch(clockTicked(readClock(context.clock)));
       const plannedEdits = Array.isArray(edits) ? edits : await edits(getState(), context);
-      const stored = await readRecordsByReference(context.database, plannedEdits);
+      const stored = await readRecordsByKey(context.database, plannedEdits);
       const { records, replacedRecords } = applyEdits(plannedEdits, stored, context.clock.getNow());
       if (records.length === 0) return [];
 

@@ -2,9 +2,17 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
 import type { Services } from '../platform/Services';
-import { clockTicked, readClock } from './clock.slice';
+import { clockTicked, readClock, selectToday } from './clock.slice';
+import { addAppListener } from './listeners';
+import { reloadCareEvents } from './loadAppData';
 import { rootReducer } from './rootReducer';
 import type { ThunkContext } from './types';
+
+/** After the date moves back, tasks can depend on older care events than the store holds. */
+const dateRollbackListener = addAppListener({
+  predicate: (_action, state, previousState) => selectToday(state) < selectToday(previousState),
+  effect: (_action, { dispatch }) => dispatch(reloadCareEvents()),
+});
 
 /** The store needs no React tree: headless reminder actions and the UI share one instance. */
 export function createAppStore(services: Services) {
@@ -21,6 +29,7 @@ export function createAppStore(services: Services) {
         serializableCheck: false,
       }).prepend(listeners.middleware),
   });
+  store.dispatch(dateRollbackListener);
   services.clock.subscribe(() => store.dispatch(clockTicked(readClock(services.clock))));
   return store;
 }

@@ -2,15 +2,16 @@ import type { TaggedRecord } from '@sunsill/core';
 
 import { readRecentCareEvents } from '../data/careEvents.repository';
 import { readDeviceSettings } from '../data/deviceSettings.repository';
-import { listStoredMedia, readReferencedMedia } from '../data/media.repository';
+import { listStoredMedia, listUnreferencedMedia } from '../data/media.repository';
 import { migrateDatabase } from '../data/migrations/migrateDatabase';
 import { readRecords } from '../data/records.repository';
 import type { Database } from '../platform/Database';
+import { selectToday } from './clock.slice';
 import { deviceSettingsChanged } from './deviceSettings.slice';
 import { mediaStored } from './media.slice';
 import { deleteMedia } from './media.thunks';
 import { selectIsLoaded } from './records.selectors';
-import { CACHED_KINDS, type CachedKind, recordsLoaded } from './records.slice';
+import { CACHED_KINDS, type CachedKind, careEventsLoaded, recordsLoaded } from './records.slice';
 import type { AppThunk } from './types';
 
 async function readTaggedRecords(database: Database, kind: CachedKind): Promise<TaggedRecord[]> {
@@ -20,22 +21,28 @@ async function readTaggedRecords(database: Database, kind: CachedKind): Promise<
 
 /** Indexes the media directory and deletes unreferenced files, such as abandoned draft photos. */
 function loadMedia(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, fileStore }) => {
-    const referenced = new Set(await readReferencedMedia(database));
-    const stored = await listStoredMedia(fileStore);
-    dispatch(mediaStored(stored));
-    await dispatch(deleteMedia(stored.filter(fileName => !referenced.has(fileName))));
+  return async (dispatch, _getState, context) => {
+    dispatch(mediaStored(await listStoredMedia(context.fileStore)));
+    await dispatch(deleteMedia(await listUnreferencedMedia(context)));
   };
 }
 
 /** Replaces the store's records with the database's. The caller must hold `writeLock`. */
 export function reloadRecords(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database }) => {
+  return async (dispatch, getState, { database }) => {
     await dispatch(loadMedia());
     const records = await Promise.all(CACHED_KINDS.map(kind => readTaggedRecords(database, kind)));
-    const recentCareEvents = await readRecentCareEvents(database);
+    const recentCareEvents = await readRecentCareEvents(database, selectToday(getState()));
     dispatch(recordsLoaded({ records: records.flat(), recentCareEvents }));
   };
+}
+
+export function reloadCareEvents(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { database, writeLock }) =>
+    writeLock.runExclusive(async () => {
+      if (!selectIsLoaded(getState())) return;
+      dispatch(careEventsLoaded(await readRecentCareEvents(database, selectToday(getState()))));
+    });
 }
 
 /** Migrates the database and fills the store. Idempotent; a call after a rejection retries. */

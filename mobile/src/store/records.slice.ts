@@ -59,6 +59,9 @@ export const recordsSlice = createSlice({
       state.byKind = mergeIntoCache(initialState.byKind, payload.records);
       state.recentCareEvents = payload.recentCareEvents;
     },
+    careEventsLoaded(state, { payload }: PayloadAction<RecordsState['recentCareEvents']>) {
+      state.recentCareEvents = payload;
+    },
     recordsWritten(state, { payload }: PayloadAction<RecordsPayload & { source: WriteSource }>) {
       // Spreading a draft would create a proxy for every record.
       const previous = original(state) ?? initialState;
@@ -71,4 +74,4 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { recordsLoaded, recordsWritten } = recordsSlice.actions;
+export const { careEventsLoaded, recordsLoaded, recordsWritten } = recordsSlice.actions;

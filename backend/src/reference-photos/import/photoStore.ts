@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Species } from '@sunsill/core';
 
-import { ignoreMissingFile } from '../missingFile';
+import { ignoreMissingFile } from '../../files/missingFile';
 import { appendManifestRow, PHOTO_SUBDIRECTORY } from '../photoManifest';
 import type { PhotoCandidate } from './photoCandidates';
 

@@ -1,4 +1,9 @@
-import { SYNC_PAGE_MAX_RECORDS, SYNC_VERSION } from '@sunsill/core';
+import {
+  JOURNAL_NOTE_MAX_LENGTH,
+  SYNC_MAX_BODY_BYTES,
+  SYNC_PAGE_MAX_RECORDS,
+  SYNC_VERSION,
+} from '@sunsill/core';
 
 import {
   type AccountClient,
@@ -6,7 +11,12 @@ import {
   signInByEmail,
 } from '../../../../test/support/accountClient';
 import { setUpTestServer } from '../../../../test/support/sharedTestServer';
-import { buildRoom, buildRooms, reviseRecord } from '../../../../test/support/syncRecords';
+import {
+  buildJournalEntry,
+  buildRoom,
+  buildRooms,
+  reviseRecord,
+} from '../../../../test/support/syncRecords';
 
 const room = buildRoom();
 const renamedRoom = reviseRecord(room, { name: 'Study' });
@@ -67,6 +77,18 @@ describe('POST /sync', () => {
     await client.syncRecords(records);
 
     expect(await client.pullAllRecords()).toEqual(records);
+  });
+
+  it('keeps a response of the longest notes within the body limit', async () => {
+    const note = '👩‍👩‍👧‍👦'.repeat(JOURNAL_NOTE_MAX_LENGTH);
+    const buildEntries = () => Array.from({ length: 90 }, () => buildJournalEntry({ note }));
+    await client.syncRecords(buildEntries());
+    await client.syncRecords(buildEntries());
+
+    const response = await client.syncRecords([]);
+
+    expect(response.hasMore).toBe(true);
+    expect(Buffer.byteLength(JSON.stringify(response))).toBeLessThan(SYNC_MAX_BODY_BYTES);
   });
 
   it('writes nothing for a repeated request', async () => {

@@ -56,7 +56,7 @@ export function createTaskActionEdits(
   const plants = filterPlantsByOccurrenceKeys(records.plants, occurrenceKeys);
   const plantIds = new Set(plants.map(({ id }) => id));
   const careEvents = records.careEvents.filter(({ plantId }) => plantIds.has(plantId));
-  const eventsByTaskId = groupEventsByTaskId(careEvents);
+  const eventsByTaskId = groupEventsByTaskId(careEvents, today);
 
   return deriveTasks({ ...records, plants, careEvents }, today)
     .filter(task => {
@@ -75,7 +75,8 @@ export function createLogCareEdits(
 ): RecordEdit[] {
   if (occurredOn > today) throw new RangeError(`occurredOn ${occurredOn} is after today ${today}`);
 
-  const events = groupEventsByTaskId(records.careEvents).get(getTaskId({ plantId, type })) ?? [];
+  const eventsByTaskId = groupEventsByTaskId(records.careEvents, today);
+  const events = eventsByTaskId.get(getTaskId({ plantId, type })) ?? [];
   if (events.some(event => event.action === 'done' && event.occurredOn === occurredOn)) return [];
 
   const previousCareOn = findLatestEventDay(

@@ -6,6 +6,8 @@ import { readRecentCareEvents } from '../careEvents.repository';
 import { migrateDatabase } from '../migrations/migrateDatabase';
 import { createWriteStatements } from '../records.repository';
 
+const days = fc.nat(3).map(dayOffset => addDays('2027-01-01', dayOffset));
+
 /** Ids repeat, so a sequence also deletes and restores events. */
 const eventWrites = fc.array(
   fc
@@ -13,7 +15,7 @@ const eventWrites = fc.array(
       plantId: fc.constantFrom('fern', 'ivy'),
       type: fc.constantFrom('water', 'feed'),
       action: fc.constantFrom(...CARE_ACTIONS),
-      occurredOn: fc.nat(3).map(dayOffset => addDays('2027-01-01', dayOffset)),
+      occurredOn: days,
       deletedAt: fc.constantFrom(null, 1),
     })
     .map((fields): CareEvent => {
@@ -38,14 +40,15 @@ function isSuperseded(event: CareEvent, events: CareEvent[]) {
     .some(({ action, occurredOn }) => action !== 'snoozed' && occurredOn > event.occurredOn);
 }
 
-test('after any writes, the recent events are the live ones without a later care day', async () => {
+test('the recent events are the live ones without a later care day up to today', async () => {
   await fc.assert(
-    fc.asyncProperty(eventWrites, async writes => {
+    fc.asyncProperty(eventWrites, days, async (writes, today) => {
       const storedEvents = [...new Map(writes.map(event => [event.id, event])).values()];
       const liveEvents = storedEvents.filter(({ deletedAt }) => deletedAt === null);
-      const expected = liveEvents.filter(event => !isSuperseded(event, liveEvents));
+      const pastEvents = liveEvents.filter(({ occurredOn }) => occurredOn <= today);
+      const expected = liveEvents.filter(event => !isSuperseded(event, pastEvents));
 
-      const eventsByPlantId = await readRecentCareEvents(await createDatabase(writes));
+      const eventsByPlantId = await readRecentCareEvents(await createDatabase(writes), today);
       expect(new Set(Object.values(eventsByPlantId).flat())).toEqual(new Set(expected));
     }),
   );
@@ -53,7 +56,7 @@ test('after any writes, the recent events are the live ones without a later care
 
 test('clearing the care events clears the recent ones', async () => {
   const database = await createDatabase(fc.sample(eventWrites, 5).flat());
-  expect(await readRecentCareEvents(database)).not.toEqual({});
+  expect(await readRecentCareEvents(database, '2027-02-01')).not.toEqual({});
   await database.batch([{ sql: 'DELETE FROM careEvents' }]);
-  expect(await readRecentCareEvents(database)).toEqual({});
+  expect(await readRecentCareEvents(database, '2027-02-01')).toEqual({});
 });

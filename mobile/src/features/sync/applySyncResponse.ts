@@ -10,10 +10,15 @@ import {
 import { type AccountLink, createUpdateLinkStatement } from '../../data/accountLink.repository';
 import { createAddMissingMediaStatement } from '../../data/missingMedia.repository';
 import { createDequeueStatement, type OutboxEntry } from '../../data/outbox.repository';
-import { readRecordsByKey } from '../../data/syncedRecords.repository';
+import { readRecordsByKey } from '../../data/records.repository';
 import type { Database } from '../../platform/Database';
 import { type AppThunk, writeRecords } from '../../store';
 import { mediaQueued } from './sync.slice';
+
+interface SentPage {
+  lastSyncAt: number;
+  entries: OutboxEntry[];
+}
 
 function parseReceivedRecords(values: unknown[]): TaggedRecord[] {
   return values.flatMap(value => {
@@ -45,20 +50,23 @@ function listAcceptedEntries(sent: OutboxEntry[], { rejected }: SyncResponse): O
 }
 
 /**
- * Commits the received records, the outbox changes and the cursor in one transaction. The caller
- * must hold `writeLock`.
+ * Commits the received records, the outbox changes and the cursor in one transaction. Resolves with
+ * the number of received records that could not be parsed. The caller must hold `writeLock`.
  */
 export function applySyncResponse(
   link: AccountLink,
-  sent: OutboxEntry[],
+  sent: SentPage,
   response: SyncResponse,
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<number>> {
   return async (dispatch, _getState, { database }) => {
     const received = parseReceivedRecords(response.records);
+    const unparsedCount = response.records.length - received.length;
+    // The stored cursor stays before an unparsed record, so that an updated app receives it again.
+    const advancesCursor = unparsedCount === 0 && sent.lastSyncAt === link.syncCursor;
     const merge = await planMerge(database, link, received);
     const settlesPreferences =
       !response.hasMore || received.some(({ kind }) => kind === 'preferences');
-    const accepted = listAcceptedEntries(sent, response);
+    const accepted = listAcceptedEntries(sent.entries, response);
     // These files count as missing until the server has listed those that it lacks.
     const fileNames = accepted.flatMap(entry => listMediaFileNames(entry.taggedRecord));
 
@@ -66,11 +74,12 @@ export function applySyncResponse(
       createDequeueStatement(accepted),
       ...fileNames.map(createAddMissingMediaStatement),
       createUpdateLinkStatement({
-        syncCursor: response.lastSyncAt,
+        syncCursor: advancesCursor ? response.lastSyncAt : link.syncCursor,
         hasPulledPreferences: settlesPreferences ? 1 : link.hasPulledPreferences,
       }),
     ];
     await dispatch(writeRecords({ source: 'remote', ...merge, extraStatements }));
     dispatch(mediaQueued(fileNames.length));
+    return unparsedCount;
   };
 }

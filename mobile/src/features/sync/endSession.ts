@@ -7,6 +7,7 @@ import {
   DELETE_LINK_STATEMENT,
   readAccountLink,
 } from '../../data/accountLink.repository';
+import { createEnqueueAllStatements } from '../../data/outbox.repository';
 import { createClearContentStatements } from '../../data/syncedRecords.repository';
 import { type AppThunk, reloadRecords } from '../../store';
 import { readActiveSession, SessionEndedError } from './activeSession';
@@ -50,12 +51,14 @@ export function signOut(choice: LocalDataChoice): AppThunk<Promise<void>> {
 
 /** Deletes the account on the server, then signs out. If it rejects, no local record has changed. */
 export function deleteAccount(choice: LocalDataChoice): AppThunk<Promise<DeleteAccountResponse>> {
-  return async (dispatch, _getState, { apiClient, tokenStore }) => {
+  return async (dispatch, _getState, { apiClient, database, tokenStore, writeLock }) => {
     const link = await dispatch(loadAccountLink());
     if (!link) throw new SessionEndedError('No account is linked to this device');
     try {
       const { token } = await readActiveSession(tokenStore, link);
       const response = await requestAccountDeletion(apiClient, token);
+      // No record is backed up any more, so a later prompt to remove them must warn of the loss.
+      await writeLock.runExclusive(() => database.batch(createEnqueueAllStatements()));
       await dispatch(signOut(choice));
       return response;
     } catch (error) {

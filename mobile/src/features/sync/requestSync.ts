@@ -11,11 +11,14 @@ function syncAccount(link: AccountLink): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     try {
       const session = await readActiveSession(context.tokenStore, link);
-      const { rejectedCount } = await dispatch(syncRecords(session));
+      const { rejectedCount, unparsedCount } = await dispatch(syncRecords(session));
       const lastSyncedAt = context.clock.getNow();
       await writeInSession(context, session, [createUpdateLinkStatement({ lastSyncedAt })]);
       await dispatch(loadAccountLink());
       await dispatch(syncMedia(session));
+      if (unparsedCount > 0) {
+        throw new SyncError('outdated', `${unparsedCount} received records could not be parsed`);
+      }
       if (rejectedCount > 0) {
         throw new SyncError('rejected', `The server rejected ${rejectedCount} records`);
       }

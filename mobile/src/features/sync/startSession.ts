@@ -7,7 +7,11 @@ import {
   readAccountLink,
 } from '../../data/accountLink.repository';
 import { createEnqueueAllStatements } from '../../data/outbox.repository';
-import { createClearContentStatements, hasLiveContent } from '../../data/syncedRecords.repository';
+import {
+  createClearContentStatements,
+  createPurgeDeletedStatements,
+  hasLiveContent,
+} from '../../data/syncedRecords.repository';
 import { type AppThunk, reloadRecords } from '../../store';
 import { requestSync } from './requestSync';
 import { loadAccountLink } from './snapshot.thunks';
@@ -37,12 +41,13 @@ function linkAccount(
 
     const shouldClearContent = isAccountSwitch && choice !== 'keep';
     await database.batch([
-      ...(shouldClearContent ? createClearContentStatements() : []),
+      // A tombstone would disclose its content to the account, or delete its record with that id.
+      ...(shouldClearContent ? createClearContentStatements() : createPurgeDeletedStatements()),
       DELETE_LINK_STATEMENT,
       createInsertLinkStatement(account, sessionId),
       ...createEnqueueAllStatements(),
     ]);
-    if (shouldClearContent) await dispatch(reloadRecords());
+    await dispatch(reloadRecords());
     return 'started';
   };
 }

@@ -11,7 +11,10 @@ import { applySyncResponse } from './applySyncResponse';
 import { loadAccountLink } from './snapshot.thunks';
 
 interface RecordSyncResult {
+  /** Sent records that the server refused. */
   rejectedCount: number;
+  /** Received records that this app version could not parse. */
+  unparsedCount: number;
 }
 
 /** Nothing is pushed until the account's preferences are known, so that they are not overwritten. */
@@ -19,33 +22,36 @@ async function readNextPage(database: Database, link: AccountLink, afterSequence
   const queued = link.hasPulledPreferences
     ? await readOutboxEntries(database, afterSequence, SYNC_PAGE_MAX_RECORDS)
     : [];
-  return { lastSyncAt: link.syncCursor, entries: takeSyncPage(queued) };
+  return takeSyncPage(queued);
 }
 
 /** Sends each queued record once. A rejected record stays queued for the next run. */
 function exchangePages(session: ActiveSession): AppThunk<Promise<RecordSyncResult>> {
   return async (dispatch, _getState, context) => {
     const { apiClient, database } = context;
+    let lastSyncAt = await runInSession(context, session, async link => link.syncCursor);
     let sentSequence = 0;
     let rejectedCount = 0;
+    let unparsedCount = 0;
     let hasMore = true;
 
     while (hasMore) {
-      const { lastSyncAt, entries } = await runInSession(context, session, link =>
+      const entries = await runInSession(context, session, link =>
         readNextPage(database, link, sentSequence),
       );
       const records = entries.map(entry => entry.taggedRecord);
       const response = await postSyncPage(apiClient, session.token, { lastSyncAt, records });
-      await runInSession(context, session, link =>
-        dispatch(applySyncResponse(link, entries, response)),
+      unparsedCount += await runInSession(context, session, link =>
+        dispatch(applySyncResponse(link, { lastSyncAt, entries }, response)),
       );
       await dispatch(loadAccountLink());
 
+      lastSyncAt = response.lastSyncAt;
       sentSequence = entries[entries.length - 1]?.sequence ?? sentSequence;
       rejectedCount += response.rejected.length;
       hasMore = response.hasMore || (await readOutboxEntries(database, sentSequence, 1)).length > 0;
     }
-    return { rejectedCount };
+    return { rejectedCount, unparsedCount };
   };
 }
 

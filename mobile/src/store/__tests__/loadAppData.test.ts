@@ -4,6 +4,7 @@ import path from 'node:path';
 import { RECORD_KINDS } from '@sunsill/core';
 
 import { openNodeDatabase } from '../../../../test/fakes/nodeDatabase';
+import { storeTestPhoto } from '../../../../test/support/storeTestPhoto';
 import { createTemporaryDirectory } from '../../../../test/support/temporaryDirectory';
 import { createTestServices, createTestStore } from '../../../../test/support/testServices';
 import { RECORD_TABLES } from '../../data/recordTables';
@@ -32,4 +33,13 @@ test('a database from a newer app version is rejected', async () => {
   await services.database.batch([{ sql: 'INSERT INTO migrations (version) VALUES (99)' }]);
 
   await expect(createTestStore([], services)).rejects.toThrow('Database version 99');
+});
+
+test('a thumbnail whose image was never stored is deleted at launch', async () => {
+  const { store, services } = await createTestStore();
+  await services.fileStore.deleteFile(await store.dispatch(storeTestPhoto()));
+
+  await createTestStore([], services);
+
+  expect(await services.fileStore.listFileNames()).toEqual([]);
 });

@@ -110,3 +110,27 @@ test('the covering schedules of a plant list the governing one first', async () 
     { schedule: { scopeKind: 'all' }, isGoverning: false },
   ]);
 });
+
+describe('after a Done under a clock that was years ahead', () => {
+  beforeEach(async () => {
+    await applyAction('done');
+    app.services.clock.setNow('2035-04-01T10:00:00Z');
+    await applyAction('done');
+    app.services.clock.setNow('2027-01-26T10:00:00Z');
+    await app.store.dispatch((_dispatch, _getState, { writeLock }) => writeLock.waitForUnlock());
+  });
+
+  test('the due day follows from the care before it', () => {
+    expect(getTask().dueOn).toBe('2027-01-26');
+  });
+
+  test('the due day is the same after a relaunch', async () => {
+    app = await createTestStore([], app.services);
+    expect(getTask().dueOn).toBe('2027-01-26');
+  });
+
+  test('the next Done advances the task', async () => {
+    await applyAction('done');
+    expect(getTask().dueOn).toBe('2027-02-06');
+  });
+});

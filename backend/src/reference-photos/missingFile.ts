@@ -1,5 +1,0 @@
-/** A rejection handler that turns a missing file or directory into `undefined`. */
-export function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
-  return undefined;
-}
