@@ -15,7 +15,7 @@ export interface ServerContext {
   logger: Logger;
 }
 
-/** Everything that an entry point builds and hands to `createApp`. */
+/** Everything that an entry point builds and passes to `createApp`. */
 export interface AppDependencies extends ServerContext, IdentityProviders {
   mailer: Mailer;
   mediaStore: MediaStore;

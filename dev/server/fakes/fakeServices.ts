@@ -20,7 +20,7 @@ const tokenRequestSchema = z.object({
   nonce: z.string().optional(),
 });
 
-/** Starts the local mailbox and the fake identity provider that development and tests hand in. */
+/** Starts the local mailbox and the fake identity provider that development and tests inject. */
 export async function startFakeServices(onMail?: (mail: ReceivedMail) => void) {
   const mailbox = await startLocalMailbox(onMail);
   const identityProvider = await startFakeIdentityProvider();

@@ -22,10 +22,10 @@ describe('parseSettings', () => {
     ['IDENTIFY_PER_MINUTE', 'ten'],
     ['TRUSTED_PROXY_COUNT', 'true'],
   ])('names an invalid %s without printing its value', (name, value) => {
-    const parse = () => parseSettings({ ...environment, [name]: value });
+    const parseInvalidSettings = () => parseSettings({ ...environment, [name]: value });
 
-    expect(parse).toThrow(name);
-    expect(parse).not.toThrow(value);
+    expect(parseInvalidSettings).toThrow(name);
+    expect(parseInvalidSettings).not.toThrow(value);
   });
 
   it.each([

@@ -7,11 +7,15 @@ beforeEach(async () => {
 });
 afterEach(() => database.drop());
 
-const connect = () => openDatabase({ DATABASE_URL: database.url, DATABASE_POOL_SIZE: 2 });
+const openTestDatabase = () => openDatabase({ DATABASE_URL: database.url, DATABASE_POOL_SIZE: 2 });
 
 describe('openDatabase', () => {
   it('migrates once when several instances start together', async () => {
-    const dataSources = await Promise.all([connect(), connect(), connect()]);
+    const dataSources = await Promise.all([
+      openTestDatabase(),
+      openTestDatabase(),
+      openTestDatabase(),
+    ]);
 
     const rows = await dataSources[0].query('SELECT name FROM migrations');
 
@@ -20,7 +24,7 @@ describe('openDatabase', () => {
   });
 
   it('creates the tables and columns that the entities declare', async () => {
-    const dataSource = await connect();
+    const dataSource = await openTestDatabase();
 
     const { upQueries } = await dataSource.driver.createSchemaBuilder().log();
 

@@ -1,10 +1,12 @@
 import { MISSING_MEDIA_PAGE_SIZE } from '@sunsill/core';
+import fc from 'fast-check';
 
 import {
   type AccountClient,
   readJson,
   signInByEmail,
 } from '../../../../test/support/accountClient';
+import { putPlant } from '../../../../test/support/editBuilders';
 import { createSolidJpeg } from '../../../../test/support/photoRequests';
 import { setUpTestServer } from '../../../../test/support/sharedTestServer';
 import {
@@ -74,6 +76,39 @@ describe('GET /media/missing', () => {
     await client.downloadMedia(photoFileName);
 
     expect(await client.listMissingMedia()).toEqual([photoFileName]);
+  });
+
+  it('lists a journal photo exactly while neither its entry nor its plant is deleted', async () => {
+    const change = fc.record({
+      kind: fc.constantFrom('plant', 'journalEntry'),
+      deletedAt: fc.constantFrom(null, 1),
+    });
+    const pages = fc.array(fc.array(change, { minLength: 1, maxLength: 3 }), { minLength: 5 });
+
+    const property = fc.asyncProperty(pages, async changesByPage => {
+      const device = await signInByEmail(server);
+      const templates = {
+        plant: { ...putPlant().fields, id: entry.record.plantId },
+        journalEntry: entry.record,
+      };
+      const isVisible = { plant: true, journalEntry: false };
+      let updatedAt = 0;
+
+      for (const changes of changesByPage) {
+        const records = [];
+        for (const { kind, deletedAt } of changes) {
+          updatedAt += 1;
+          records.push({ kind, record: { ...templates[kind], updatedAt, deletedAt } });
+          isVisible[kind] = deletedAt === null;
+        }
+        await device.syncRecords(records);
+
+        const expected = isVisible.plant && isVisible.journalEntry ? [photoFileName] : [];
+        expect(await device.listMissingMedia()).toEqual(expected);
+      }
+    });
+
+    await fc.assert(property, { numRuns: 8 });
   });
 
   it('pages by file name', async () => {
