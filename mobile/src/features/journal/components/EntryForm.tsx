@@ -7,6 +7,7 @@ import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
 import { Button, Header, IconButton, Screen, ScrollContent, useConfirm } from '../../../shared/ui';
 import { selectToday, useAppDispatch, useAppSelector } from '../../../store';
+import { selectIsImportingPhoto } from '../../photos';
 import { addJournalEntry, deleteJournalEntry, updateJournalEntry } from '../journal.thunks';
 import { createJournalDraftSchema, type JournalDraft } from '../journalDraft.schema';
 import { EntryFields } from './EntryFields';
@@ -27,6 +28,7 @@ export function EntryForm({ plant, entry }: EntryFormProps) {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
   const today = useAppSelector(selectToday);
+  const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
   const { control, formState, handleSubmit } = useForm<JournalDraft>({
     resolver: zodResolver(createJournalDraftSchema(today)),
     defaultValues: { kind: 'note', occurredOn: today, note: '', photoFileName: null },
@@ -77,7 +79,13 @@ export function EntryForm({ plant, entry }: EntryFormProps) {
       header={
         <Header hasBackButton title={title} subtitle={plant.nickname} actions={deleteButton} />
       }
-      footer={<Button title={t('common:save')} isLoading={isSaving} onPress={saveEntry} />}
+      footer={
+        <Button
+          title={t('common:save')}
+          isLoading={isSaving || isImportingPhoto}
+          onPress={saveEntry}
+        />
+      }
     >
       <ScrollContent>
         <EntryFields control={control} today={today} />

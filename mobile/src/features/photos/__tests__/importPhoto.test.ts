@@ -10,6 +10,7 @@ import { createTestServices, createTestStore } from '../../../../../test/support
 import { getThumbnailFileName } from '../../../data/media.repository';
 import { commitEdits, selectPlants } from '../../../store';
 import { importPhoto } from '../importPhoto';
+import { selectIsImportingPhoto } from '../photoImport.slice';
 
 async function importLargePhoto() {
   const documentsDirectory = createTemporaryDirectory();
@@ -71,4 +72,14 @@ test('a photo is deleted when its record stops referencing it', async () => {
   await store.dispatch(commitEdits([updateRecord('plant', plant.id, { photoFileName: null })]));
 
   expect(await services.fileStore.listFileNames()).toEqual([]);
+});
+
+test('an import is pending until it settles, even if it fails', async () => {
+  const { store } = await createTestStore();
+
+  const failingImport = store.dispatch(importPhoto('missing.jpg'));
+  expect(selectIsImportingPhoto(store.getState())).toBe(true);
+
+  await expect(failingImport).rejects.toBeDefined();
+  expect(selectIsImportingPhoto(store.getState())).toBe(false);
 });

@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native';
 import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
 import { spacing } from '../../../shared/theme';
 import { Button, Header, Screen, ScrollContent, Tile } from '../../../shared/ui';
+import { useAppSelector } from '../../../store';
+import { selectIsImportingPhoto } from '../../photos';
 import { plantFormSchema, type PlantFormValues, type PlantSubmission } from '../plantForm.schema';
 import { setPlantValues } from '../setPlantValues';
 import { SUGGESTION_SOURCES } from '../suggestionSources';
@@ -46,6 +48,7 @@ export function PlantForm({
     resolver: zodResolver(plantFormSchema),
   });
   const { formState, getValues, setValue, trigger } = form;
+  const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
   const markSaved = useDiscardGuard(formState.isDirty);
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit(async submission => {
@@ -65,7 +68,7 @@ export function PlantForm({
     <Button
       title={t('common:save')}
       // Stays inactive during the transition that closes the screen.
-      isLoading={isSaving || formState.isSubmitSuccessful}
+      isLoading={isSaving || isImportingPhoto || formState.isSubmitSuccessful}
       onPress={submitForm}
     />
   );
