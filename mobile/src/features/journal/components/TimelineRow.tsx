@@ -1,4 +1,5 @@
 import type { JournalEntry } from '@sunsill/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,7 @@ interface TimelineRowProps {
   isLast: boolean;
 }
 
-export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps) {
+export const TimelineRow = memo(function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps) {
   const { t } = useTranslation('journal');
   const navigation = useAppNavigation();
   const lineColor = { backgroundColor: useColors().border };
@@ -58,7 +59,7 @@ export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps) {
       </Tile>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   upperLine: { height: spacing.lg, width: 2 },

@@ -5,7 +5,7 @@ import { Header, IconButton, Screen, SectionTile } from '../../../shared/ui';
 import { selectRecord, useAppSelector } from '../../../store';
 import { CutoutBanner } from '../../cutouts';
 import { JournalTimeline } from '../../journal';
-import { PlantCareSection } from '../../schedules';
+import { NextCareTile, PlantSchedulesTile } from '../../schedules';
 import { CareSummary, PetSafetyDetails } from '../../species';
 import { DeletedPlantNotice } from '../components/DeletedPlantNotice';
 import { PlantFactsTile } from '../components/PlantFactsTile';
@@ -41,11 +41,12 @@ export function PlantDetailScreen({ navigation, route }: ScreenProps<'PlantDetai
       <JournalTimeline key={plantId} plantId={plantId}>
         <PlantHero plant={plant} />
         <CutoutBanner plant={plant} />
+        <NextCareTile plantId={plantId} />
         <SectionTile title={t('careBasics')}>
           <CareSummary plant={plant} />
           <PetSafetyDetails plant={plant} />
         </SectionTile>
-        <PlantCareSection plantId={plantId} />
+        <PlantSchedulesTile plantId={plantId} />
         <PlantFactsTile plant={plant} />
       </JournalTimeline>
     </Screen>

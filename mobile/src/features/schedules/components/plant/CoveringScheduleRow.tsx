@@ -5,18 +5,17 @@ import { useAppNavigation } from '../../../../shared/navigation';
 import { spacing } from '../../../../shared/theme';
 import { Badge, Column, Icon, Text, Touchable } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
-import { type CoveringSchedule, selectCoveringSchedules } from '../../../care';
+import type { CoveringSchedule } from '../../../care';
 import { CARE_TYPE_ICONS } from '../../careIcons';
 import { formatRule } from '../../careText';
 import { selectScopeName } from '../../scheduleList.selectors';
-import { Subsection } from './Subsection';
 
 function getStatus({ schedule, isGoverning }: CoveringSchedule) {
   if (!isGoverning) return 'overridden';
   return schedule.active ? 'governing' : 'paused';
 }
 
-function CoveringScheduleRow({ schedule, isGoverning }: CoveringSchedule) {
+export function CoveringScheduleRow({ schedule, isGoverning }: CoveringSchedule) {
   const { t } = useTranslation('schedules');
   const navigation = useAppNavigation();
   const scopeName = useAppSelector(state => selectScopeName(state, schedule));
@@ -46,27 +45,6 @@ function CoveringScheduleRow({ schedule, isGoverning }: CoveringSchedule) {
       <Badge title={statusText} color={status === 'governing' ? 'safe' : 'textSecondary'} />
       <Icon name="chevron-right" size={16} color="textSecondary" />
     </Touchable>
-  );
-}
-
-export function CoveringScheduleList({ plantId }: { plantId: string }) {
-  const { t } = useTranslation('schedules');
-  const navigation = useAppNavigation();
-  const coveringSchedules = useAppSelector(state => selectCoveringSchedules(state, plantId));
-
-  function addSchedule() {
-    navigation.navigate('ScheduleForm', { target: { scopeKind: 'plant', scopeId: plantId } });
-  }
-
-  return (
-    <Subsection
-      title={t('title')}
-      action={{ title: t('plant.add'), label: t('add'), icon: 'plus', onPress: addSchedule }}
-    >
-      {coveringSchedules.map(covering => (
-        <CoveringScheduleRow key={covering.schedule.id} {...covering} />
-      ))}
-    </Subsection>
   );
 }
 

@@ -2,7 +2,7 @@ import type { CareType, Day } from '@sunsill/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, SectionHeading, Sheet, Text } from '../../../../shared/ui';
+import { Button, SectionTile, Sheet, Text } from '../../../../shared/ui';
 import { selectToday, useAppSelector } from '../../../../store';
 import { logCare, selectPlantTasks } from '../../../care';
 import { describeCareResult } from '../../describeCareResult';
@@ -10,7 +10,7 @@ import { useUndoableCare } from '../../hooks/useUndoableCare';
 import { LogCareForm } from './LogCareForm';
 import { NextTaskRow } from './NextTaskRow';
 
-export function NextCareList({ plantId }: { plantId: string }) {
+export function NextCareTile({ plantId }: { plantId: string }) {
   const { t } = useTranslation('schedules');
   const today = useAppSelector(selectToday);
   const tasks = useAppSelector(state => selectPlantTasks(state, plantId));
@@ -27,8 +27,7 @@ export function NextCareList({ plantId }: { plantId: string }) {
     <Button title={t('log.title')} variant="tonal" isCompact onPress={() => setIsSheetOpen(true)} />
   );
   return (
-    <Column gap="md">
-      <SectionHeading title={t('plant.nextCare')} action={logButton} />
+    <SectionTile title={t('plant.nextCare')} action={logButton}>
       {tasks.length === 0 && <Text color="textSecondary">{t('plant.noTasks')}</Text>}
       {tasks.map(task => (
         <NextTaskRow
@@ -41,6 +40,6 @@ export function NextCareList({ plantId }: { plantId: string }) {
       <Sheet title={t('log.title')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <LogCareForm today={today} onSubmit={submitCare} />
       </Sheet>
-    </Column>
+    </SectionTile>
   );
 }
