@@ -1,6 +1,6 @@
 import { type PlantDraft, prefillDetails, type SpeciesProfile } from '@sunsill/core';
 
-import { DEFAULT_POT_ID } from '../../shared/art';
+import { DEFAULT_POT_ID, POT_IDS } from '../../shared/art';
 import type { PlantFormValues } from './plantForm.schema';
 import { SUGGESTION_SOURCES } from './suggestionSources';
 
@@ -11,13 +11,15 @@ export function createFormValues(plant: PlantDraft, collectionIds: string[]): Pl
 export function createNewPlantValues(
   profile: SpeciesProfile,
   photoFileName: string | null = null,
+  plantCount = 0,
 ): PlantFormValues {
   const plant: PlantDraft = {
     ...prefillDetails(profile, SUGGESTION_SOURCES),
     roomId: null,
     origin: 'unknown',
     acquiredOn: null,
-    potId: DEFAULT_POT_ID,
+    // Cycles through the pots, so that a shelf of defaults is varied.
+    potId: POT_IDS[plantCount % POT_IDS.length] ?? DEFAULT_POT_ID,
     displayMode: 'illustration',
     photoFileName,
   };

@@ -7,7 +7,13 @@ import {
   type ScreenProps,
   useAppNavigation,
 } from '../../../shared/navigation';
-import { selectMemberships, selectRecord, useAppDispatch, useAppSelector } from '../../../store';
+import {
+  selectMemberships,
+  selectPlants,
+  selectRecord,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../store';
 import { PlantForm } from '../components/PlantForm';
 import { createFormValues, createNewPlantValues } from '../initialValues';
 import { addPlant, updatePlant } from '../plantForm.thunks';
@@ -23,9 +29,10 @@ function NewPlantForm({ profile, photoFileName }: NewPlantFormProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const [plantId] = useState(useServices().createId);
+  const [plantCount] = useState(useAppSelector(selectPlants).length);
   return (
     <PlantForm
-      initialValues={createNewPlantValues(profile, photoFileName)}
+      initialValues={createNewPlantValues(profile, photoFileName, plantCount)}
       profile={profile}
       photoFileName={photoFileName}
       onSave={submission => dispatch(addPlant(plantId, submission))}
