@@ -39,7 +39,7 @@ test('Acceptance 4: watering done on 15 January is next due 11 days later', asyn
 
   await relaunchAndOpenMonty(app);
   await expect(app.getByText('Due 26 January')).toBeVisible();
-  await expect(app.getByText('every 7 days × 1.6 for winter = 11')).toBeVisible();
+  await expect(app.getByText('Every 7 days × 1.6 for winter = 11')).toBeVisible();
 });
 
 test("Acceptance 9: a plant's own schedule overrides its collection's", async ({ app }) => {

@@ -21,7 +21,7 @@ export function formatRule(rule: Pick<Schedule, 'type' | 'baseIntervalDays'>): s
   return t('rule', { type: t(`type.${rule.type}`), every });
 }
 
-/** "11 days in winter", "7 days all year", "Rests in winter" or "Paused" */
+/** "Every 11 days in winter", "Every 7 days all year", "Rests in winter" or "Paused" */
 export function formatCurrentInterval(schedule: Schedule, currentSeason: Season): string {
   if (!schedule.active) return t('status.paused');
   const season = t(`inlineSeason.${currentSeason}`);
@@ -46,14 +46,15 @@ export function formatDueDay({ dueOn, overdueDayCount }: CareTask, today: Day): 
   return t('due.later', { day: formatDayCompact(dueOn, today) });
 }
 
-/** "every 7 days × 1.6 for winter = 11", with the cause in front if another rule set the due day. */
+/** "Every 7 days × 1.6 for winter = 11", with the cause in front if another rule set the due day. */
 export function formatDueReason(task: CareTask): string {
   const { factor, intervalDays } = task;
   const every = t('every', { count: task.baseIntervalDays });
   const season = t(`inlineSeason.${task.season}`);
   const interval =
     factor === 1 ? every : t('reason.scaled', { every, factor, season, intervalDays });
-  return t(`reason.${task.dueReason}`, { every, interval });
+  const reason = t(`reason.${task.dueReason}`, { every, interval });
+  return reason.charAt(0).toUpperCase() + reason.slice(1);
 }
 
 /** "Watered" or "Skipped watering" */

@@ -12,8 +12,11 @@ const VOWEL_SOUND = /^(?!eu)[aeiou]/i;
 
 const t = i18n.getFixedT(null, 'species');
 
-function addArticle(commonName: string | null | undefined): string {
-  const name = commonName ?? t('petSafety.unnamedPlant');
+/** "a Spider Plant" or "an Areca Palm". The names of herbs are mass nouns and take no article. */
+function formatSpeciesName(speciesId: string | null): string {
+  const species = findPlantSpecies({ speciesId });
+  const name = species?.commonNames[0] ?? t('petSafety.unnamedPlant');
+  if (species?.plantType === 'herb') return name;
   return t(VOWEL_SOUND.test(name) ? 'nameWithArticle_vowel' : 'nameWithArticle', { name });
 }
 
@@ -34,14 +37,13 @@ export function describePetSafety(plant: PetSafetySubject): TraitDisplay {
     };
   }
   if (basis === 'photo_match') {
-    const title = t('petSafety.conditional', { species: addArticle(plant.commonName) });
+    const title = t('petSafety.conditional', { species: formatSpeciesName(plant.speciesId) });
     return { ...display, title, description: authority ?? t('petSafety.fromPhoto') };
   }
   if (basis === 'toxic_lookalike') {
-    const lookalike = findPlantSpecies({ speciesId: plant.toxicLookalikeId });
     const description = t('petSafety.lookalike', {
-      species: addArticle(plant.commonName),
-      lookalike: addArticle(lookalike?.commonNames[0]),
+      species: formatSpeciesName(plant.speciesId),
+      lookalike: formatSpeciesName(plant.toxicLookalikeId),
     });
     return { ...display, description };
   }

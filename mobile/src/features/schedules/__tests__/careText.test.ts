@@ -16,18 +16,18 @@ async function createStateAfterCare(type: 'water' | 'feed' | 'rotate', occurredO
 }
 
 test.each([
-  ['water', '2026-11-30', 'every 7 days × 1.25 for autumn = 9'],
-  ['water', '2026-12-01', 'every 7 days × 1.6 for winter = 11'],
-  ['rotate', '2026-12-01', 'every 7 days'],
-  ['feed', '2026-11-30', 'rests in winter, then every 7 days'],
+  ['water', '2026-11-30', 'Every 7 days × 1.25 for autumn = 9'],
+  ['water', '2026-12-01', 'Every 7 days × 1.6 for winter = 11'],
+  ['rotate', '2026-12-01', 'Every 7 days'],
+  ['feed', '2026-11-30', 'Rests in winter, then every 7 days'],
 ] as const)('explains the %s task after care on %s', async (type, occurredOn, expected) => {
   const [task] = selectTasks(await createStateAfterCare(type, occurredOn));
   expect(formatDueReason(task!)).toBe(expected);
 });
 
 test.each([
-  [{}, '11 days in winter'],
-  [{ seasonal: false }, '7 days all year'],
+  [{}, 'Every 11 days in winter'],
+  [{ seasonal: false }, 'Every 7 days all year'],
   [{ type: 'rotate', baseIntervalDays: 1 }, 'Daily all year'],
   [{ type: 'feed' }, 'Rests in winter'],
   [{ active: false }, 'Paused'],

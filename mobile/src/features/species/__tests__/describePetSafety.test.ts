@@ -20,9 +20,13 @@ test('every safe verdict from a photo names its condition', () => {
   const titles = SPECIES_CATALOG.filter(species => species.petSafe === 'safe').map(
     species => describePetSafety(createMatchProfile(species)).title,
   );
-  expect(titles.filter(title => !title.startsWith('Safe if this is a'))).toEqual([]);
+  expect(titles.filter(title => !title.startsWith('Safe if this is '))).toEqual([]);
   expect(titles).toEqual(
-    expect.arrayContaining(['Safe if this is a Spider Plant', 'Safe if this is an Areca Palm']),
+    expect.arrayContaining([
+      'Safe if this is a Spider Plant',
+      'Safe if this is an Areca Palm',
+      'Safe if this is Basil',
+    ]),
   );
 });
 

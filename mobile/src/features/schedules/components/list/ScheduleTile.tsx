@@ -55,9 +55,11 @@ export const ScheduleTile = memo(function ScheduleTile(usage: ScheduleUsage) {
           <Text variant="label" color={active ? type : 'textSecondary'}>
             {intervalText}
           </Text>
-          <Text variant="detail" color="textSecondary">
-            {usageText}
-          </Text>
+          {!plant && (
+            <Text variant="detail" color="textSecondary">
+              {usageText}
+            </Text>
+          )}
         </Column>
       </Touchable>
       <IconButton
