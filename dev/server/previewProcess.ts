@@ -4,7 +4,6 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ConfigurationError } from '../../backend/src/app/settings';
-import { LOOPBACK_HOST } from './checkPort';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -44,13 +43,16 @@ export async function runPreview({ appPort, serverPort, signal, onReady }: Previ
       EXPO_OFFLINE: '1',
       // Prevents the download of the desktop DevTools.
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless mode would otherwise skip the web setup with a warning.
+      EXPO_NO_WEB_SETUP: '0',
       EXPO_PUBLIC_SERVER_PORT: String(serverPort),
     },
   });
   signal.addEventListener('abort', () => metro.kill());
   process.once('exit', () => metro.kill());
 
-  const url = `http://${LOOPBACK_HOST}:${appPort}`;
+  // Matches the URL that Expo prints: the browser keeps separate data for each origin.
+  const url = `http://localhost:${appPort}`;
   void prefetchBundle(new URL(url)).then(() => onReady(url));
 
   const [exitCode, exitSignal] = await once(metro, 'exit');

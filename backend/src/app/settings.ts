@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
-const countSchema = z.coerce.number().int().positive();
+const numberSchema = z.coerce.number({
+  error: issue => (Number.isNaN(issue.input) ? 'Not a number' : undefined),
+});
+const countSchema = numberSchema.int().positive();
 
-export const portSchema = z.coerce.number().int().min(0).max(65_535);
+export const portSchema = numberSchema.int().min(0).max(65_535);
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -11,7 +14,7 @@ const settingsSchema = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
   /** With 0, `X-Forwarded-For` is ignored, so a caller cannot choose its own rate limit key. */
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().nonnegative().default(0),
+  TRUSTED_PROXY_COUNT: numberSchema.int().nonnegative().default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   MODEL_DIRECTORY: z.string(),
@@ -23,7 +26,7 @@ const settingsSchema = z.object({
   CUTOUT_PER_MINUTE: countSchema.default(10),
   SIGN_IN_PER_HOUR: countSchema.default(60),
   ACCOUNT_REQUESTS_PER_MINUTE: countSchema.default(1200),
-  MEDIA_QUOTA_MEGABYTES: z.coerce.number().positive().default(2000),
+  MEDIA_QUOTA_MEGABYTES: numberSchema.positive().default(2000),
   RECORD_QUOTA: countSchema.default(500_000),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

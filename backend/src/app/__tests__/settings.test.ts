@@ -28,6 +28,10 @@ describe('parseSettings', () => {
     expect(parseInvalidSettings).not.toThrow(value);
   });
 
+  it('says that a non-numeric PORT is not a number', () => {
+    expect(() => parseSettings({ ...environment, PORT: 'abc' })).toThrow('PORT (Not a number)');
+  });
+
   it.each([
     [' 8080\n', 8080],
     ['', 3000],
