@@ -6,6 +6,7 @@ import {
 } from '@sunsill/core';
 
 import { i18n } from '../../i18n';
+import { isToxicToPets } from './isToxicToPets';
 import { describeTrait, type TraitDisplay } from './traits';
 
 const VOWEL_SOUND = /^(?!eu)[aeiou]/i;
@@ -26,15 +27,13 @@ export function describePetSafety(plant: PetSafetySubject): TraitDisplay {
   const authority = findPetSafetyAuthority(plant);
   const basis = getPetSafetyBasis(plant);
 
+  if (plant.petSafe === 'safe' && isToxicToPets(plant)) {
+    const toxicDisplay = describeTrait('petSafe', 'toxic');
+    const description = authority ?? toxicDisplay.description;
+    return { ...toxicDisplay, title: t('petSafety.contradicted'), description };
+  }
   if (basis === 'user') {
-    const description = [t('petSafety.setByUser'), authority].join(' ').trim();
-    const isContradicted = plant.petSafe === 'safe' && findPlantSpecies(plant)?.petSafe === 'toxic';
-    if (!isContradicted) return { ...display, description };
-    return {
-      ...describeTrait('petSafe', 'toxic'),
-      title: t('petSafety.contradicted'),
-      description,
-    };
+    return { ...display, description: [t('petSafety.setByUser'), authority].join(' ').trim() };
   }
   if (basis === 'photo_match') {
     const title = t('petSafety.conditional', { species: formatSpeciesName(plant.speciesId) });

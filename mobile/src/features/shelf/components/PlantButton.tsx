@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../../shared/navigation';
 import { Touchable } from '../../../shared/ui';
+import { isToxicToPets } from '../../species';
 
 interface PlantButtonProps {
   plant: Plant;
@@ -16,10 +17,10 @@ interface PlantButtonProps {
 export function PlantButton({ plant, children, style }: PlantButtonProps) {
   const { t } = useTranslation('shelf');
   const navigation = useAppNavigation();
-  const { id: plantId, nickname, petSafe } = plant;
+  const { id: plantId, nickname } = plant;
   return (
     <Touchable
-      label={petSafe === 'toxic' ? t('toxicPlant', { nickname }) : nickname}
+      label={isToxicToPets(plant) ? t('toxicPlant', { nickname }) : nickname}
       onPress={() => navigation.navigate('PlantDetail', { plantId })}
       style={style}
     >

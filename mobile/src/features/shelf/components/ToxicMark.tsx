@@ -3,12 +3,12 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, useColors } from '../../../shared/theme';
 import { Icon } from '../../../shared/ui';
-import { describeTrait } from '../../species';
+import { describeTrait, isToxicToPets } from '../../species';
 
 /** Renders nothing unless the plant is toxic to pets. */
 export function ToxicMark({ plant, style }: { plant: Plant; style?: StyleProp<ViewStyle> }) {
   const colors = useColors();
-  if (plant.petSafe !== 'toxic') return null;
+  if (!isToxicToPets(plant)) return null;
   return (
     <View
       testID="toxic-mark"

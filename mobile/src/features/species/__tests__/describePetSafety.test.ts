@@ -58,7 +58,7 @@ test('a toxic species that the user marked safe keeps its warning', () => {
   };
   expect(describePetSafety(plant)).toMatchObject({
     title: 'Marked safe, but listed as toxic',
-    description: `You set this yourself. ${MONSTERA.petSafetyAuthority}`,
+    description: MONSTERA.petSafetyAuthority,
   });
 });
 
