@@ -54,7 +54,7 @@ test.describe('in New York', () => {
 
     await app.pressButton('Save');
 
-    await expect.poll(() => listEntryLabels(app)).toEqual(['Note, 15 January 2027']);
+    await expect.poll(() => listEntryLabels(app)).toEqual(['New leaf, 15 January 2027']);
   });
 });
 

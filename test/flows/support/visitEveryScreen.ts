@@ -53,7 +53,7 @@ export async function visitEveryScreen(
   await inspectScreen('Journal entry', 'What happened?');
   await app.pressButton('Save');
   await app.pressButton(/^Open photo/);
-  await inspectScreen('Journal photos', /^Note, /);
+  await inspectScreen('Journal photos', /^New leaf, /);
   await app.relaunch();
 
   await app.openTab('Schedules');

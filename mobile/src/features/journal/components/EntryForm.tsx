@@ -31,7 +31,7 @@ export function EntryForm({ plant, entry }: EntryFormProps) {
   const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
   const { control, formState, handleSubmit } = useForm<JournalDraft>({
     resolver: zodResolver(createJournalDraftSchema(today)),
-    defaultValues: { kind: 'note', occurredOn: today, note: '', photoFileName: null },
+    defaultValues: { kind: 'new_leaf', occurredOn: today, note: '', photoFileName: null },
     // If a sync changes the entry, only the fields that the user has not edited follow it.
     values: entry ? createDraft(entry) : undefined,
     resetOptions: { keepDirtyValues: true },

@@ -1,6 +1,7 @@
 import { type Hemisphere, PREFERENCES_ID } from '@sunsill/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { PlantArt, ShelfPlank } from '../../../shared/art';
 import { useAsyncAction, useServices } from '../../../shared/hooks';
@@ -10,6 +11,9 @@ import { HemisphereField } from '../../settings';
 import { completeOnboarding } from '../completeOnboarding';
 import { getCountryHemisphere } from '../getCountryHemisphere';
 import { StepLayout } from './StepLayout';
+
+/** On a shorter screen the image would push the reason for notifications out of view. */
+const MIN_HEIGHT_WITH_IMAGE = 760;
 
 const shelfImage = (
   <>
@@ -25,6 +29,7 @@ const shelfImage = (
 export function CareStep() {
   const { t } = useTranslation('onboarding', { keyPrefix: 'care' });
   const { device } = useServices();
+  const hasImage = useWindowDimensions().height >= MIN_HEIGHT_WITH_IMAGE;
   const dispatch = useAppDispatch();
   // Present when the user has signed in to an account that has preferences.
   const storedPreferences = useAppSelector(state =>
@@ -45,7 +50,12 @@ export function CareStep() {
   );
 
   return (
-    <StepLayout image={shelfImage} title={t('title')} message={t('message')} footer={footer}>
+    <StepLayout
+      image={hasImage && shelfImage}
+      title={t('title')}
+      message={t('message')}
+      footer={footer}
+    >
       <Tile>
         <HemisphereField value={hemisphere} onChange={setChosenHemisphere} />
       </Tile>

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, Field, IconButton, Row, TextInput } from '../../../shared/ui';
+import { Chip, Column, Field, IconButton, Row, TextInput } from '../../../shared/ui';
 import { selectPlants, useAppSelector } from '../../../store';
 import { usePlantField } from '../hooks/usePlantField';
 import { useSuggestedField } from '../hooks/useSuggestedField';
@@ -39,33 +39,35 @@ export function NicknameField({ plantId }: { plantId: string | undefined }) {
     />
   );
   return (
-    <Field
-      label={label}
-      accessory={isOverridden ? restoreButton : <SuggestedMark />}
-      hint={isDuplicate ? t('nickname.duplicate') : undefined}
-      error={error && errorMessage}
-    >
-      <Row gap="sm">
-        <TextInput
-          ref={ref}
-          label={label}
-          value={plant.nickname}
-          hasError={error !== undefined}
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="done"
-          selectTextOnFocus={plantId === undefined}
-          onChangeText={setValue}
-          onBlur={onBlur}
-          style={styles.input}
-        />
-        <IconButton
-          icon="dice-multiple-outline"
-          color="action"
-          label={t('nickname.showIdeas')}
-          onPress={() => setIdeaPageIndex(ideaPageIndex === null ? 0 : ideaPageIndex + 1)}
-        />
-      </Row>
+    <Column gap="sm">
+      <Field
+        label={label}
+        accessory={isOverridden ? restoreButton : <SuggestedMark />}
+        hint={isDuplicate ? t('nickname.duplicate') : undefined}
+        error={error && errorMessage}
+      >
+        <Row gap="sm">
+          <TextInput
+            ref={ref}
+            label={label}
+            value={plant.nickname}
+            hasError={error !== undefined}
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+            selectTextOnFocus={plantId === undefined}
+            onChangeText={setValue}
+            onBlur={onBlur}
+            style={styles.input}
+          />
+          <IconButton
+            icon="dice-multiple-outline"
+            color="action"
+            label={t('nickname.showIdeas')}
+            onPress={() => setIdeaPageIndex(ideaPageIndex === null ? 0 : ideaPageIndex + 1)}
+          />
+        </Row>
+      </Field>
       {ideaPageIndex !== null && (
         <Row wrap gap="sm">
           {listNicknameIdeas(plant, usedNicknameKeys, ideaPageIndex).map(idea => (
@@ -73,7 +75,7 @@ export function NicknameField({ plantId }: { plantId: string | undefined }) {
           ))}
         </Row>
       )}
-    </Field>
+    </Column>
   );
 }
 

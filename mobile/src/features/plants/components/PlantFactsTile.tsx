@@ -21,20 +21,23 @@ export function PlantFactsTile({ plant }: { plant: Plant }) {
   const collections = useAppSelector(state => selectPlantCollections(state, plant.id));
   const collectionNames = collections.map(collection => collection.name).join(', ');
   const date = formatDay(plant.acquiredOn ?? plant.addedOn, 'dayMonthYear');
+  const dateText = t(plant.acquiredOn ? 'about.acquiredOn' : 'about.addedOn', { date });
 
   return (
     <SectionTile title={t('about.title')}>
       <Column>
         <ListRow
           leading={<IconCircle name={ORIGIN_ICONS[plant.origin]} size={ICON_SIZE} />}
-          title={t(`about.origins.${plant.origin}`)}
-          subtitle={t(plant.acquiredOn ? 'about.acquiredOn' : 'about.addedOn', { date })}
+          title={plant.origin === 'unknown' ? dateText : t(`about.origins.${plant.origin}`)}
+          subtitle={plant.origin === 'unknown' ? undefined : dateText}
         />
-        <ListRow
-          leading={<IconCircle name="sofa-outline" size={ICON_SIZE} />}
-          title={room?.name ?? t('about.noRoom')}
-          subtitle={t('about.room')}
-        />
+        {room && (
+          <ListRow
+            leading={<IconCircle name="sofa-outline" size={ICON_SIZE} />}
+            title={room.name}
+            subtitle={t('about.room')}
+          />
+        )}
         {collections.length > 0 && (
           <ListRow
             leading={<IconCircle name="tag-multiple-outline" size={ICON_SIZE} />}
