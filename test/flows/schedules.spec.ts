@@ -166,3 +166,13 @@ test('care logged on an earlier day counts until it is removed from the history'
   await app.pressButton('Back');
   await expect(app.getByText('Due today')).toBeVisible();
 });
+
+test('editing a schedule cannot change its care type', async ({ app }) => {
+  await app.launch({ edits: [putPlant(), putSchedule()] });
+  await app.openTab('Schedules');
+
+  await app.pressButton(/^All plants/);
+
+  await expect(app.getByRole('heading', 'Edit watering')).toBeVisible();
+  await expect(app.getByRole('radio', 'Feed')).toBeHidden();
+});

@@ -6,8 +6,8 @@ import { useSnackbar } from '../../../shared/ui';
 import { type AppThunk, type RootState, useAppDispatch } from '../../../store';
 import { undoCareEvents } from '../../care';
 
-/** Exceeds Android's double-tap timeout of 300 ms. */
-const PRESS_COOLDOWN_MS = 400;
+/** Android's double-tap timeout. */
+const PRESS_COOLDOWN_MS = 300;
 
 /** `writeEvents` resolves with the ids of the care events; `describeResult` gets the new state. */
 export type CommitCare = (

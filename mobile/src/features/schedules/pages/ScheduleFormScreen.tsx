@@ -34,9 +34,10 @@ export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleF
     }),
   );
 
+  const activity = t(`activity.${form.getValues('type')}`);
   const header = (
     <Header
-      title={t(scheduleId ? 'form.editTitle' : 'form.newTitle')}
+      title={scheduleId ? t('form.editTitle', { activity }) : t('form.newTitle')}
       hasBackButton
       actions={
         editedSchedule?.active === false && <Badge title={t('status.paused')} icon="pause" />
@@ -50,7 +51,7 @@ export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleF
     <Screen header={header} footer={footer}>
       <ScrollContent bottomOffset={KEYBOARD_OFFSET}>
         <FormProvider {...form}>
-          <TargetFields />
+          <TargetFields isTypeFixed={scheduleId !== undefined} />
           {existingSchedule && !isSaved && <ExistingScheduleBanner schedule={existingSchedule} />}
           <TimingFields />
         </FormProvider>

@@ -27,14 +27,15 @@ function ScopeField({ scopeKind }: { scopeKind: 'plant' | 'collection' }) {
   );
 }
 
-export function TargetFields() {
+/** A stored schedule's type is fixed: changing it would silently end that care for its plants. */
+export function TargetFields({ isTypeFixed }: { isTypeFixed: boolean }) {
   const { t } = useTranslation('schedules');
   const type = useController<ScheduleFormValues, 'type'>({ name: 'type' }).field;
   const scopeKind = useController<ScheduleFormValues, 'scopeKind'>({ name: 'scopeKind' }).field;
   return (
     <Tile>
       <Column gap="lg">
-        <CareTypeField value={type.value} onChange={type.onChange} />
+        {!isTypeFixed && <CareTypeField value={type.value} onChange={type.onChange} />}
         <Field label={t('form.scope')}>
           <Segments
             label={t('form.scope')}
