@@ -60,6 +60,7 @@ test('buttons reorder rooms without dragging', async ({ app }) => {
 
   await app.pressButton('Study, No plants');
   await app.pressButton('Move up');
+  await app.pressButton('Close');
 
   await expectOrder(app, ['Kitchen', 'Study', 'Hall']);
 });

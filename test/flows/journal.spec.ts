@@ -110,9 +110,9 @@ test('scrolling loads entries beyond the first page', async ({ app, page }) => {
     putJournalEntry(plant.id, { occurredOn: addDays(DEFAULT_DAY, -index), note: `Entry ${index}` }),
   );
   await openPlant(app, entries);
-  await app.getByRole('heading', 'Journal').hover();
 
   await expect(async () => {
+    await app.screen.hover();
     await page.mouse.wheel(0, 10_000);
     await expect(app.getByText('Entry 69')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [100] });
