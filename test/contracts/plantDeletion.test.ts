@@ -1,5 +1,6 @@
-import { deleteRecord, updateRecord } from '@sunsill/core';
+import { updateRecord } from '@sunsill/core';
 import { selectTasks } from '@sunsill/mobile/src/features/care';
+import { deletePlant } from '@sunsill/mobile/src/features/plants/plants.thunks';
 
 import { createUniqueEmail } from '../support/accountClient';
 import { putJournalEntry, putPlant, putSchedule, putWatering } from '../support/editBuilders';
@@ -15,7 +16,7 @@ let syncedFileName: string;
 
 async function addJournalPhoto(device: SyncDevice) {
   const photoFileName = await device.createPhoto();
-  await device.commitEdits([putJournalEntry(plant.id, { photoFileName })]);
+  await device.commitEdits([putJournalEntry(plant.id, { photoFileName, note: 'New leaf' })]);
   return photoFileName;
 }
 
@@ -34,8 +35,18 @@ beforeEach(async () => {
   await deletingDevice.signIn(email);
   editingDevice = await SyncDevice.createSignedIn(server, email);
 
-  await deletingDevice.commitEdits([deleteRecord('plant', plant.id)]);
+  await deletingDevice.store.dispatch(deletePlant(plant.id));
   editingDevice.services.clock.setNow(deletingDevice.services.clock.getNow() + 60_000);
+});
+
+test('the server keeps no note of the deleted journal', async () => {
+  await deletingDevice.runSync();
+
+  const rows = await server.dataSource.query(
+    "SELECT record FROM records WHERE account_id = $1 AND kind = 'journalEntry'",
+    [deletingDevice.syncState.link.accountId],
+  );
+  expect(rows).toMatchObject([{ record: { note: null } }]);
 });
 
 describe.each(['deletion', 'edit'])('when the %s syncs first', firstChange => {
@@ -80,11 +91,12 @@ describe.each(['deletion', 'edit'])('when the %s syncs first', firstChange => {
     expect(selectTasks(deletingDevice.store.getState())).toMatchObject([{ dueOn: '2027-01-25' }]);
   });
 
-  test('a plant restored by a later edit keeps its journal photos', async () => {
+  test('a plant restored by a later edit keeps a photo added with that edit', async () => {
+    const addedFileName = await addJournalPhoto(editingDevice);
     await editingDevice.commitEdits([updateRecord('plant', plant.id, { nickname: 'Renamed' })]);
 
     await syncDevices();
 
-    expect(await deletingDevice.listPhotos()).toEqual([syncedFileName]);
+    expect(await deletingDevice.listPhotos()).toEqual([addedFileName]);
   });
 });

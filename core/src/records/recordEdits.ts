@@ -30,9 +30,9 @@ export function updateRecord<Kind extends RecordKind>(
   return { operation: 'update', kind, id, fields };
 }
 
-/** Writes a tombstone. Has no effect on a missing or deleted record. */
+/** Writes a tombstone, which keeps no journal note. Has no effect on a missing or deleted record. */
 export function deleteRecord(kind: RecordKind, id: string): RecordEdit {
-  return { operation: 'delete', kind, id, fields: {} };
+  return { operation: 'delete', kind, id, fields: kind === 'journalEntry' ? { note: null } : {} };
 }
 
 /**

@@ -16,6 +16,14 @@ export function readJournalEntries(
   return readRecords(database, 'journalEntry', clause, [plantId, String(limit)]);
 }
 
+export async function readJournalEntryIds(database: Database, plantId: string): Promise<string[]> {
+  const rows = await database.query<{ id: string }>(
+    'SELECT id FROM journalEntries WHERE plantId = ? AND deletedAt IS NULL',
+    [plantId],
+  );
+  return rows.map(row => row.id);
+}
+
 /** Returns null for a missing or deleted entry. */
 export async function readJournalEntry(
   database: Database,

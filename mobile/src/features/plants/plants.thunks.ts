@@ -1,18 +1,18 @@
 import { deleteRecord } from '@sunsill/core';
 
-import { readPlantDependents } from '../../data/plants.repository';
+import { readJournalEntryIds } from '../../data/journal.repository';
 import { commitEdits } from '../../store';
 
 /**
- * Deletes the plant with its schedules, memberships, care events and journal entries in one
- * transaction. Its media files and reminders are removed in response to the commit.
+ * Deletes the plant and its journal in one transaction. Its tombstone hides its schedules,
+ * memberships and care events, so they apply again if another device's later edit restores it.
  */
 export function deletePlant(plantId: string) {
   return commitEdits(async (_state, { database }) => {
-    const dependents = await readPlantDependents(database, plantId);
+    const entryIds = await readJournalEntryIds(database, plantId);
     return [
       deleteRecord('plant', plantId),
-      ...dependents.map(({ kind, id }) => deleteRecord(kind, id)),
+      ...entryIds.map(id => deleteRecord('journalEntry', id)),
     ];
   });
 }
