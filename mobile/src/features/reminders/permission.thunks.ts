@@ -20,10 +20,15 @@ export function requestReminderPermission(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Shows the system prompt the first time. After that, only the system settings can grant it. */
+/**
+ * Opens the system settings if a repeated request is not granted. It always requests first,
+ * because a backup restores `hasRequestedNotifications` and iOS lists the setting only after a
+ * request on this device.
+ */
 export function enableReminders(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
-    if (selectDeviceSettings(getState()).hasRequestedNotifications) await device.openSettings();
-    else await dispatch(requestReminderPermission());
+    const { hasRequestedNotifications } = selectDeviceSettings(getState());
+    const hasPermission = await dispatch(requestReminderPermission());
+    if (hasRequestedNotifications && !hasPermission) await device.openSettings();
   };
 }

@@ -4,7 +4,7 @@ import {
   type ReminderHarness,
 } from '../../../../../test/support/reminderHarness';
 import { createTestServices } from '../../../../../test/support/testServices';
-import { appForegrounded } from '../../../store';
+import { appForegrounded, updateDeviceSettings } from '../../../store';
 import { enableReminders } from '../permission.thunks';
 
 let app: ReminderHarness;
@@ -37,4 +37,11 @@ test('enabling reminders opens the system settings only after the prompt was ref
   expect(openSettings).not.toHaveBeenCalled();
   await app.runThunk(enableReminders());
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a device restored from a backup gets the system prompt', async () => {
+  await app.runThunk(updateDeviceSettings({ hasRequestedNotifications: true }));
+  app.scheduler.requestPermission = async () => app.scheduler.setPermission(true);
+  await app.runThunk(enableReminders());
+  expect(app.scheduler.pending).toHaveLength(31);
 });
