@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../theme';
-import { BottomBar } from './BottomBar';
+import { StickyBottomBar } from './BottomBar';
 import { LeafBackground } from './LeafBackground';
 
 interface ScreenProps {
   header?: ReactNode;
-  /** Pinned below the content; holds a form's main action. */
+  /** Pinned below the content and above the keyboard; holds a form's main action. */
   footer?: ReactNode;
   /** A `ScrollContent`, or a list whose container is styled with `useContentPadding`. */
   children: ReactNode;
@@ -19,7 +19,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
       <LeafBackground />
       {header}
       <View style={styles.content}>{children}</View>
-      {footer ? <BottomBar>{footer}</BottomBar> : null}
+      {footer ? <StickyBottomBar>{footer}</StickyBottomBar> : null}
     </View>
   );
 }

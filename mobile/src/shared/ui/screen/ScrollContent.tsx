@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../FloatingButton';
 
-/** Keeps the focused field's error message visible above the keyboard. */
-const KEYBOARD_OFFSET = 64;
+/** Keeps the focused field's error message and the form's main button above the keyboard. */
+const KEYBOARD_OFFSET = 140;
 
 /** Returns the padding that keeps a screen's scrolling content clear of its bars. */
 export function useContentPadding({ hasFloatingButton = false } = {}) {
