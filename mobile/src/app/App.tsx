@@ -1,7 +1,6 @@
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import {
   initialWindowMetrics,
   type Metrics,
@@ -12,7 +11,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { i18n } from '../i18n';
 import type { Services } from '../platform/Services';
 import { ServicesContext } from '../shared/hooks';
-import { ConfirmProvider, SnackbarProvider } from '../shared/ui';
+import { ConfirmProvider, OverlayHost, SnackbarProvider } from '../shared/ui';
 import type { AppStore } from '../store';
 import { AppLoader } from './AppLoader';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -42,20 +41,20 @@ export function App({ services, store, windowMetrics = initialWindowMetrics }: A
   );
 }
 
-/** Sheets and dialogs use the inner portal host, so they can request a confirmation above them. */
+/** Sheets and dialogs use the inner host, so they can request a confirmation above them. */
 function AppContent() {
   return (
     <ThemeProvider>
       <SnackbarProvider>
-        <Portal.Host>
+        <OverlayHost>
           <ConfirmProvider>
-            <Portal.Host>
+            <OverlayHost>
               <AppLoader>
                 <RootNavigator />
               </AppLoader>
-            </Portal.Host>
+            </OverlayHost>
           </ConfirmProvider>
-        </Portal.Host>
+        </OverlayHost>
       </SnackbarProvider>
     </ThemeProvider>
   );

@@ -2,6 +2,7 @@ import '../../../../test/fakes/keyboardNativeModule';
 
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Component } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { createSampleShelfEdits } from '../../../../test/support/sampleShelf';
 import { createTestStore } from '../../../../test/support/testServices';
@@ -25,6 +26,10 @@ async function renderApp() {
   render(<App services={services} store={store} windowMetrics={WINDOW_METRICS} />);
 }
 
+async function pressControls(labels) {
+  for (const label of labels) await userEvent.press((await screen.findAllByLabelText(label))[0]);
+}
+
 /** A string outside `Text` is harmless in a browser and an error on a phone. */
 function listStringsOutsideText() {
   const views = screen.root.findAll(node => node.type === 'View');
@@ -43,9 +48,37 @@ test.each([
 ])('%s renders with native components', async (_screenName, controlLabels, expectedText) => {
   await renderApp();
 
-  for (const label of controlLabels)
-    await userEvent.press((await screen.findAllByLabelText(label))[0]);
+  await pressControls(controlLabels);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(listStringsOutsideText()).toEqual([]);
+});
+
+describe.each([
+  ['sheet', 'Log care', 'Close'],
+  ['confirmation', /^Delete/, 'Cancel'],
+])('a %s', (_overlayName, openLabel, closeLabel) => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressControls([/^Water Figaro/, openLabel]);
+  });
+
+  test('hides the screen from screen readers while it is open', () => {
+    expect(screen.queryByText('Care basics')).toBeNull();
+  });
+
+  test('exposes the screen to screen readers once it is closed', async () => {
+    await pressControls([closeLabel]);
+    expect(screen.getByText('Care basics')).toBeOnTheScreen();
+  });
+});
+
+test('a field error is announced to screen readers', async () => {
+  await renderApp();
+  await pressControls(['Schedules', 'Add a schedule']);
+
+  await userEvent.clear(screen.getByLabelText('Repeat every'));
+
+  const errorText = await screen.findByRole('alert');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(errorText.props.children);
 });

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { TabName } from '../../shared/navigation';
 import { radius, spacing, useColors } from '../../shared/theme';
@@ -12,6 +12,9 @@ const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> =
   SchedulesTab: { selected: 'calendar-month', unselected: 'calendar-month-outline' },
   SettingsTab: { selected: 'cog', unselected: 'cog-outline' },
 };
+
+/** iOS has no trait for `tab`, so VoiceOver would not announce it as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -33,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           <Touchable
             key={route.key}
             label={t(`tabs.${name}`)}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}
             style={[styles.tab, isSelected && { backgroundColor: colors.control }]}

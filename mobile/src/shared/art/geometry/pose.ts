@@ -13,7 +13,7 @@ export interface Pose extends Point {
   widthScale?: number;
 }
 
-function toRadians(degrees: number): number {
+function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
@@ -26,10 +26,10 @@ function bendPoint({ x, y }: Point, radius: number): Point {
 /** Returns the function that maps a template's points to their position at `pose`. */
 function createPoseTransform(pose: Pose): (point: Point) => Point {
   const { bend = 0, widthScale = 1 } = pose;
-  const bendRadius = TEMPLATE_LENGTH / toRadians(bend);
+  const bendRadius = TEMPLATE_LENGTH / convertToRadians(bend);
   const scale = pose.length / TEMPLATE_LENGTH;
-  const sine = Math.sin(toRadians(pose.angle)) * scale;
-  const cosine = Math.cos(toRadians(pose.angle)) * scale;
+  const sine = Math.sin(convertToRadians(pose.angle)) * scale;
+  const cosine = Math.cos(convertToRadians(pose.angle)) * scale;
   return point => {
     const widened = { x: point.x * widthScale, y: point.y };
     const { x, y } = bend === 0 ? widened : bendPoint(widened, bendRadius);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { ErrorText } from './ErrorText';
 
 export interface FieldProps {
   label: string;
@@ -28,11 +29,7 @@ export function Field({
         {accessory}
       </Row>
       {children}
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="label" color="alert">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} />
       {error === undefined && hint !== undefined && (
         <Text variant="detail" color="textSecondary">
           {hint}

@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 
 import { typography, useColors, useThemeName } from '../../theme';
+import { MAX_FONT_SCALE } from '../Text';
 import { useInputStyle } from './useInputStyle';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -22,6 +23,7 @@ export function TextInput({ label, hasError = false, style, ...props }: TextInpu
       aria-label={label}
       cursorColor={colors.action}
       keyboardAppearance={useThemeName() === 'evening' ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       {...props}
       style={[

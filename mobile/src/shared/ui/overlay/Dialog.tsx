@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { spacing } from '../../theme';
 import { Text } from '../Text';
 import { Tile } from '../Tile';
+import { OverlayPortal } from './OverlayHost';
 
 interface DialogProps {
   title: string;
@@ -20,7 +21,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (
-    <Portal>
+    <OverlayPortal isOpen>
       <Modal
         visible
         onDismiss={onClose}
@@ -37,7 +38,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
           </ScrollView>
         </Tile>
       </Modal>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

@@ -6,13 +6,13 @@ import BottomSheet, {
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
 import { radius, spacing, useColors } from '../../theme';
 import { IconButton } from '../IconButton';
 import { SectionHeading } from '../SectionHeading';
+import { OverlayPortal } from './OverlayHost';
 
 interface SheetProps {
   title: string;
@@ -50,15 +50,15 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
     else sheetRef.current?.close();
   }, [isOpen]);
 
-  function handleIndexChange(index: number) {
-    setIsExpanded(index >= 0);
-    if (index < 0 && isOpen) onClose();
+  /** Unlike `onChange`, this also runs for a sheet that is dismissed while it is still opening. */
+  function handleClosed() {
+    if (isOpen) onClose();
   }
 
   if (!isOpen && !isExpanded) return null;
   return (
-    <Portal>
-      <View role="dialog" aria-label={title} aria-modal style={styles.overlay}>
+    <OverlayPortal isOpen={isOpen}>
+      <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -67,7 +67,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           backdropComponent={Backdrop}
           backgroundStyle={[styles.background, { backgroundColor: colors.tileStart }]}
           handleIndicatorStyle={{ backgroundColor: colors.outline }}
-          onChange={handleIndexChange}
+          onChange={index => setIsExpanded(index >= 0)}
+          onClose={handleClosed}
         >
           <BottomSheetScrollView
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -80,7 +81,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Portal>
+    </OverlayPortal>
   );
 }
 
