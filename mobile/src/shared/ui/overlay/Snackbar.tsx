@@ -20,13 +20,14 @@ export interface SnackbarOptions {
 
 interface SnackbarProps {
   options: SnackbarOptions;
+  topOffset: number;
   onDismiss: () => void;
 }
 
-export function Snackbar({ options, onDismiss }: SnackbarProps) {
+export function Snackbar({ options, topOffset, onDismiss }: SnackbarProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const top = useSafeAreaInsets().top + spacing.xs;
+  const top = useSafeAreaInsets().top + topOffset + spacing.xs;
   const { message, isError, action } = options;
 
   useEffect(() => {
@@ -80,6 +81,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.md,
   },
-  message: { flex: 1, paddingVertical: spacing.xs },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.xs },
   action: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

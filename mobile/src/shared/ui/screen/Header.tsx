@@ -6,9 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
+import { useSnackbarOffset } from '../overlay/SnackbarProvider';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Tile } from '../Tile';
+
+const TITLE_ROW_HEIGHT = MIN_TOUCH_SIZE + spacing.xs;
 
 interface HeaderProps {
   title: string;
@@ -24,6 +27,9 @@ export function Header({ title, subtitle, hasBackButton, actions, children }: He
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // On a tab's first screen the snackbar covers the title instead of the first row of content.
+  useSnackbarOffset(hasBackButton ? spacing.sm + TITLE_ROW_HEIGHT + spacing.md : 0);
+
   return (
     <Tile style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <Row gap="md" style={styles.titleRow}>
@@ -58,6 +64,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     zIndex: 1,
   },
-  titleRow: { minHeight: MIN_TOUCH_SIZE + spacing.xs },
+  titleRow: { minHeight: TITLE_ROW_HEIGHT },
   leadingTitle: { paddingLeft: spacing.xs },
 });
