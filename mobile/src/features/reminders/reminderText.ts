@@ -11,26 +11,27 @@ import type { Reminder, ReminderLabels } from '../../platform/ReminderScheduler'
 
 const MAX_LISTED_PLANTS = 4;
 
-type Conjunction = 'and' | 'or';
 type ReminderText = Pick<Reminder, 'title' | 'body'>;
 
 interface TextContext {
-  words: Record<CareType | Conjunction, string>;
+  words: Record<CareType | 'and', string>;
   getNickname: (plantId: string) => string;
 }
 
 /** Hermes has no `Intl.ListFormat`. */
-function formatList(items: string[], conjunction: string): string {
+function formatList(items: string[], { words }: TextContext): string {
   if (items.length < 2) return items.join('');
-  return [items.slice(0, -1).join(', '), conjunction, items.at(-1)].join(' ');
+  return [items.slice(0, -1).join(', '), words.and, items.at(-1)].join(' ');
 }
 
-function listCareNames({ tasks }: PlannedReminder, { words }: TextContext): string[] {
-  return CARE_TYPES.filter(type => tasks.some(task => task.type === type)).map(type => words[type]);
+function formatCareTypes({ tasks }: PlannedReminder, context: TextContext): string {
+  const types = CARE_TYPES.filter(type => tasks.some(task => task.type === type));
+  const names = types.map(type => context.words[type]);
+  return formatList(names, context);
 }
 
 function formatPlantBody(reminder: PlannedReminder, context: TextContext): string {
-  const care = formatList(listCareNames(reminder, context), context.words.and);
+  const care = formatCareTypes(reminder, context);
   const dueOn = findEarliestDueDay(reminder.tasks) ?? reminder.day;
   const overdueDayCount = countDaysBetween(dueOn, reminder.day);
   return overdueDayCount > 0
@@ -42,7 +43,7 @@ function formatSummaryText(reminder: PlannedReminder, context: TextContext): Rem
   const plantIds = [...new Set(reminder.tasks.map(task => task.plantId))];
   const names = plantIds.slice(0, MAX_LISTED_PLANTS).map(context.getNickname);
   const unlistedCount = plantIds.length - names.length;
-  const care = formatList(listCareNames(reminder, context), context.words.or);
+  const care = formatCareTypes(reminder, context);
   const titleKey = reminder.kind === 'summary' && reminder.groupId ? 'remainderTitle' : 'title';
   return {
     title: i18n.t(`reminders:summary.${titleKey}`, { plantCount: plantIds.length }),
@@ -51,7 +52,7 @@ function formatSummaryText(reminder: PlannedReminder, context: TextContext): Rem
         ? i18n.t('reminders:summary.partialList', { care, names: names.join(', '), unlistedCount })
         : i18n.t('reminders:summary.fullList', {
             care,
-            names: formatList(names, context.words.and),
+            names: formatList(names, context),
           }),
   };
 }

@@ -23,6 +23,11 @@ test('a short summary names every plant', async () => {
   expect(texts.at(-1)).toBe('3 plants need you: Time to water Fern, Ivy and Palm.');
 });
 
+test('a summary names every care type that Done logs', async () => {
+  const texts = await listPendingTexts(['Fern', 'Ivy'], ['water', 'rotate']);
+  expect(texts.at(-1)).toBe('2 plants need you: Time to water and rotate Fern and Ivy.');
+});
+
 test('a long summary counts the plants that it does not name', async () => {
   const texts = await listPendingTexts([...'ABCDEFGHIJKL']);
   expect(texts.at(-1)).toBe('12 plants need you: Time to water A, B, C, D and 8 more.');
