@@ -9,10 +9,8 @@ import { visitEveryScreen } from './support/visitEveryScreen';
 const MAX_DARK_BRIGHTNESS = 80;
 
 async function getMedianBrightness(page) {
-  const pixels = await sharp(await page.screenshot())
-    .grayscale()
-    .raw()
-    .toBuffer();
+  const screenshot = await page.screenshot({ style: 'img { visibility: hidden }' });
+  const pixels = await sharp(screenshot).grayscale().raw().toBuffer();
   return pixels.sort()[Math.floor(pixels.length / 2)];
 }
 

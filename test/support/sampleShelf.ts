@@ -2,7 +2,6 @@ import { findSpeciesById, type Species } from '@sunsill/core';
 import { suggestIllustrationId } from '@sunsill/mobile/src/shared/art/suggestIllustrationId';
 
 import {
-  DEFAULT_DAY,
   putGroup,
   putJournalEntry,
   putMembership,

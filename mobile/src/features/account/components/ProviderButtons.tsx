@@ -6,10 +6,9 @@ import { fetchNonce } from '../../../api/auth.service';
 import type { IdentityProvider } from '../../../platform/IdentityProvider';
 import { useServices } from '../../../shared/hooks';
 import { useColors, useThemeName } from '../../../shared/theme';
-import { Button, Column, Row, Spinner, Text } from '../../../shared/ui';
+import { Button, Column, Row, Spinner, Text, ErrorText } from '../../../shared/ui';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useOfferedProviders } from '../hooks/useOfferedProviders';
-import { ErrorText } from './ErrorText';
 
 function LabeledDivider({ label }: { label: string }) {
   const lineStyle = [styles.line, { backgroundColor: useColors().border }];

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Dialog, Text } from '../../../shared/ui';
+import { Button, Column, Dialog, Text, ErrorText } from '../../../shared/ui';
 import type { LocalDataChoice } from '../../sync';
 import { useAccountRequest } from '../hooks/useAccountRequest';
-import { ErrorText } from './ErrorText';
 import { UnfinishedSyncWarning } from './UnfinishedSyncWarning';
 
 interface SwitchAccountDialogProps {

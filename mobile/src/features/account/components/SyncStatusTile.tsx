@@ -57,8 +57,8 @@ export function SyncStatusTile() {
     <Tile tint={color} style={styles.tile}>
       <Row gap="md">
         <IconCircle name={icon} color={color} size={48} />
-        <Column fill gap="xxs">
-          <Text role="heading" aria-live="polite" variant="heading">
+        <Column aria-live="polite" fill gap="xxs">
+          <Text role="heading" variant="heading">
             {t(`status.${status}.title`)}
           </Text>
           <Text variant="detail" color="textSecondary">

@@ -42,7 +42,6 @@ export function IntervalField({
           hasError={error !== undefined}
           inputMode="numeric"
           enterKeyHint="done"
-          maxFontSizeMultiplier={2}
           selectTextOnFocus
           onChangeText={onChange}
           onBlur={props.onBlur}

@@ -12,7 +12,7 @@ import { useSaveSchedule } from '../hooks/useSaveSchedule';
 import { useScheduleForm } from '../hooks/useScheduleForm';
 
 /** Keeps the season chart visible between the interval field and the keyboard. */
-const KEYBOARD_OFFSET = 160;
+const KEYBOARD_OFFSET = 208;
 
 export function ScheduleFormScreen({ navigation, route }: ScreenProps<'ScheduleForm'>) {
   const { scheduleId } = route.params;
