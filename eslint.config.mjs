@@ -22,6 +22,7 @@ export default defineConfig(
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
       eqeqeq: 'error',
+      'sort-imports': ['error', { ignoreCase: true, ignoreDeclarationSort: true }],
       'max-lines': ['error', { max: 300 }],
       'no-nested-ternary': 'error',
     },

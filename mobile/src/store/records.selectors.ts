@@ -5,8 +5,8 @@ import {
   getNameSortKey,
   type Group,
   type Plant,
-  PREFERENCES_ID,
   type Preferences,
+  PREFERENCES_ID,
   type RecordKind,
   type RecordOf,
 } from '@sunsill/core';

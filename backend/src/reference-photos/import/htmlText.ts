@@ -1,4 +1,4 @@
-import { type DefaultTreeAdapterTypes, defaultTreeAdapter, parseFragment } from 'parse5';
+import { defaultTreeAdapter, type DefaultTreeAdapterTypes, parseFragment } from 'parse5';
 
 const NON_TEXT_TAGS = new Set(['script', 'style']);
 const BLOCK_TAGS = new Set(['br', 'dd', 'div', 'dt', 'li', 'p', 'td', 'th']);

@@ -24,6 +24,7 @@ export { DialogActions } from './overlay/DialogActions';
 export { OverlayHost } from './overlay/OverlayHost';
 export { Sheet } from './overlay/Sheet';
 export { SnackbarProvider, useSnackbar } from './overlay/SnackbarProvider';
+export { useConfirmDeletion } from './overlay/useConfirmDeletion';
 export { BottomBar } from './screen/BottomBar';
 export { Header } from './screen/Header';
 export { Screen } from './screen/Screen';

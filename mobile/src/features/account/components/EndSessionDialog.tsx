@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, DialogActions, Spinner, SwitchRow, Text, ErrorText } from '../../../shared/ui';
+import { Dialog, DialogActions, ErrorText, Spinner, SwitchRow, Text } from '../../../shared/ui';
 import type { LocalDataChoice } from '../../sync';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { UnfinishedSyncWarning } from './UnfinishedSyncWarning';

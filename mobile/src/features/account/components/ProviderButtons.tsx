@@ -6,7 +6,7 @@ import { fetchNonce } from '../../../api/auth.service';
 import type { IdentityProvider } from '../../../platform/IdentityProvider';
 import { useServices } from '../../../shared/hooks';
 import { useColors, useThemeName } from '../../../shared/theme';
-import { Button, Column, Row, Spinner, Text, ErrorText } from '../../../shared/ui';
+import { Button, Column, ErrorText, Row, Spinner, Text } from '../../../shared/ui';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useOfferedProviders } from '../hooks/useOfferedProviders';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Dialog, Text, ErrorText } from '../../../shared/ui';
+import { Button, Column, Dialog, ErrorText, Text } from '../../../shared/ui';
 import type { LocalDataChoice } from '../../sync';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { UnfinishedSyncWarning } from './UnfinishedSyncWarning';

@@ -10,7 +10,7 @@ import {
   ListRow,
   Row,
   Sheet,
-  useConfirm,
+  useConfirmDeletion,
 } from '../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../store';
 import { selectGroups } from '../groups.selectors';
@@ -28,7 +28,7 @@ interface GroupActionsSheetProps {
 export function GroupActionsSheet({ kind, group, isOpen, onClose }: GroupActionsSheetProps) {
   const { t } = useTranslation(['groups', 'common']);
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const ids = useAppSelector(state => selectGroups(state, kind)).map(({ id }) => id);
   const index = ids.indexOf(group.id);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -37,14 +37,12 @@ export function GroupActionsSheet({ kind, group, isOpen, onClose }: GroupActions
     dispatch(reorderGroups(kind, moveItem(ids, group.id, index + offset))),
   );
 
-  const [confirmDeletion] = useAsyncAction(async () => {
+  const [confirmAndDelete] = useAsyncAction(async () => {
     onClose();
-    const isConfirmed = await requestConfirmation({
-      title: t('deleteTitle', { name: group.name }),
-      message: t(`${kind}.deleteMessage`),
-      confirmTitle: t('common:delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      t('deleteTitle', { name: group.name }),
+      t(`${kind}.deleteMessage`),
+    );
     if (isConfirmed) await dispatch(deleteGroup(kind, group.id));
   });
 
@@ -87,7 +85,7 @@ export function GroupActionsSheet({ kind, group, isOpen, onClose }: GroupActions
           <ListRow
             title={t('common:delete')}
             leading={<IconCircle name="trash-can-outline" color="alert" />}
-            onPress={confirmDeletion}
+            onPress={confirmAndDelete}
           />
         </Column>
       </Sheet>

@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction, useDiscardGuard } from '../../../shared/hooks';
 import { useAppNavigation } from '../../../shared/navigation';
-import { Button, Header, IconButton, Screen, ScrollContent, useConfirm } from '../../../shared/ui';
+import {
+  Button,
+  Header,
+  IconButton,
+  Screen,
+  ScrollContent,
+  useConfirmDeletion,
+} from '../../../shared/ui';
 import { selectToday, useAppDispatch, useAppSelector } from '../../../store';
 import { selectIsImportingPhoto } from '../../photos';
 import { addJournalEntry, deleteJournalEntry, updateJournalEntry } from '../journal.thunks';
@@ -26,7 +33,7 @@ export function EntryForm({ plant, entry }: EntryFormProps) {
   const { t } = useTranslation(['journal', 'common']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const today = useAppSelector(selectToday);
   const isImportingPhoto = useAppSelector(selectIsImportingPhoto);
   const { control, formState, handleSubmit } = useForm<JournalDraft>({
@@ -53,12 +60,7 @@ export function EntryForm({ plant, entry }: EntryFormProps) {
   );
 
   const [deleteEntry] = useAsyncAction(async (entryId: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmTitle: t('common:delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('delete.title'), t('delete.message'));
     if (!isConfirmed) return;
     await dispatch(deleteJournalEntry(entryId));
     closeForm();

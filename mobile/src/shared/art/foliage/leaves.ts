@@ -1,5 +1,5 @@
 import type { Tone } from '../../theme/artColors';
-import { fillPath, strokePath, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath } from '../geometry/layer';
 import { traceSymmetricOutline } from '../geometry/path';
 import { placeTemplate, type Pose } from '../geometry/pose';
 import { createRange } from '../geometry/sequences';

@@ -1,6 +1,6 @@
-import { strokePath, type Layer } from '../geometry/layer';
+import { type Layer, strokePath } from '../geometry/layer';
 import { formatPoint, type Point } from '../geometry/path';
-import { placeTemplate, TEMPLATE_LENGTH, type Pose } from '../geometry/pose';
+import { placeTemplate, type Pose, TEMPLATE_LENGTH } from '../geometry/pose';
 import { traceMidrib } from './leafTemplates';
 
 /** Draws an arching stalk from the soil to each point of `leafBases`. */

@@ -1,4 +1,4 @@
-import { transformPath, type Point } from './path';
+import { type Point, transformPath } from './path';
 
 /** One SVG path of a drawing: stroked if it has a `strokeWidth`, otherwise filled. */
 export interface Layer {

@@ -1,4 +1,4 @@
-import { transformPath, type Point } from './path';
+import { type Point, transformPath } from './path';
 
 /** A template is a path drawn upright, with its base at (0, 0) and its tip at (0, -100). */
 export const TEMPLATE_LENGTH = 100;

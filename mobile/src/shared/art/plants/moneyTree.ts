@@ -2,7 +2,7 @@ import { plantTones } from '../../theme/artColors';
 import { arrangePalmately } from '../foliage/arrangements';
 import { traceMidrib } from '../foliage/leafTemplates';
 import { drawLeafGroups, type LeafGroup } from '../foliage/leaves';
-import { strokePath, type Layer } from '../geometry/layer';
+import { type Layer, strokePath } from '../geometry/layer';
 import { createRange } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';
 

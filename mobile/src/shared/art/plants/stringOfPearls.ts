@@ -1,7 +1,7 @@
 import { plantTones, type Tone } from '../../theme/artColors';
 import { drawStems } from '../foliage/stems';
 import { fillPath, type Layer } from '../geometry/layer';
-import { traceEllipse, type Point } from '../geometry/path';
+import { type Point, traceEllipse } from '../geometry/path';
 import { getAxisPoint, type Pose } from '../geometry/pose';
 import { createRange, getJitter } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';

@@ -3,7 +3,7 @@ import { fillPath, strokePath } from '../geometry/layer';
 import { addReflection, traceEllipse } from '../geometry/path';
 import { createRange, getJitter } from '../geometry/sequences';
 import { drawPot, POT_HEIGHT, type PotDrawing } from './potDrawing';
-import { getSurfacePoint, traceMeridian, traceRegion, type PotProfile } from './potSurface';
+import { getSurfacePoint, type PotProfile, traceMeridian, traceRegion } from './potSurface';
 
 const SAUCER =
   'M-31 50Q-33 50 -32 52L-30 56Q-29 58 -26 58L26 58Q29 58 30 56L32 52Q33 50 31 50Q0 53 -31 50Z';

@@ -3,15 +3,15 @@ import { arrangeAlongStems, arrangeWhorls } from '../foliage/arrangements';
 import { LANCE_EDGE, PADDLE_EDGE } from '../foliage/leafTemplates';
 import { drawFlatLeaves } from '../foliage/leaves';
 import { drawStems } from '../foliage/stems';
-import { fillPath, strokePath, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath } from '../geometry/layer';
 import { traceEllipse } from '../geometry/path';
 import { drawPot, POT_HEIGHT, type PotDrawing } from './potDrawing';
 import {
   getSurfacePoint,
+  type PotProfile,
   traceMeridian,
   traceRegion,
   traceRing,
-  type PotProfile,
 } from './potSurface';
 
 const DRIP_DEPTHS = [19, 26, 17, 30, 21, 16, 25];

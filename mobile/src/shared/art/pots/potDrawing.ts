@@ -1,7 +1,7 @@
 import { artColors, type Tone } from '../../theme/artColors';
-import { fillPath, strokePath, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath } from '../geometry/layer';
 import { traceEllipse } from '../geometry/path';
-import { RIM_RADIUS_X, RIM_RADIUS_Y, traceRegion, traceRing, type PotProfile } from './potSurface';
+import { type PotProfile, RIM_RADIUS_X, RIM_RADIUS_Y, traceRegion, traceRing } from './potSurface';
 
 /** The distance from the center of the opening to the shelf, including any foot or stand. */
 export const POT_HEIGHT = 58;

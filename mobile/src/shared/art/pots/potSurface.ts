@@ -1,4 +1,4 @@
-import { tracePolyline, type Point } from '../geometry/path';
+import { type Point, tracePolyline } from '../geometry/path';
 import { createRange, interpolate } from '../geometry/sequences';
 
 /** The radii of the elliptical rim that all pots share, so that any plant fits any pot. */

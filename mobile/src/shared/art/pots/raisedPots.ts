@@ -3,7 +3,7 @@ import { fillPath, strokePath } from '../geometry/layer';
 import { addReflection, traceEllipse } from '../geometry/path';
 import { createRange } from '../geometry/sequences';
 import { drawPot, type PotDrawing } from './potDrawing';
-import { traceMeridian, traceRegion, traceRing, type PotProfile } from './potSurface';
+import { type PotProfile, traceMeridian, traceRegion, traceRing } from './potSurface';
 
 const STAND_FRAME = 'M-36 20L-36 40L-39 55.5M36 20L36 40L39 55.5M-36 43L36 43';
 const STAND_FRONT_LEG = 'M0 26L0 55.5';

@@ -3,7 +3,7 @@ import { fillPath, strokePath } from '../geometry/layer';
 import { addReflection, tracePolyline } from '../geometry/path';
 import { createRange } from '../geometry/sequences';
 import { drawOpening, drawPot, POT_HEIGHT, type PotDrawing } from './potDrawing';
-import { getSurfacePoint, traceRing, type PotProfile } from './potSurface';
+import { getSurfacePoint, type PotProfile, traceRing } from './potSurface';
 
 const BASKET_HANDLE = 'M33 12C48 8 48 -8 33 1';
 

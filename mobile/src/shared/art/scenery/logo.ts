@@ -1,5 +1,5 @@
 import { logoColors } from '../../theme/artColors';
-import { fillPath, strokePath, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath } from '../geometry/layer';
 import { traceEllipse } from '../geometry/path';
 import { placeTemplate, TEMPLATE_LENGTH } from '../geometry/pose';
 import { createRange } from '../geometry/sequences';

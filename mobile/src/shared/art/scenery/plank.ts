@@ -1,5 +1,5 @@
 import { artColors, woodTone } from '../../theme/artColors';
-import { fillPath, strokePath, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath } from '../geometry/layer';
 import { traceEllipse, traceSpline, transformPath } from '../geometry/path';
 import { createRange, getJitter } from '../geometry/sequences';
 

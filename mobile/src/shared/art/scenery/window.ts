@@ -1,5 +1,5 @@
 import { windowColors } from '../../theme/artColors';
-import { fillPath, strokePath, transformLayers, type Layer } from '../geometry/layer';
+import { fillPath, type Layer, strokePath, transformLayers } from '../geometry/layer';
 import { traceEllipse } from '../geometry/path';
 import { placeTemplate } from '../geometry/pose';
 import type { IllustrationId } from '../plants/illustrations';

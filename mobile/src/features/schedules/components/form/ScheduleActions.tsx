@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '../../../../shared/hooks';
-import { Button, Row, useConfirm, useSnackbar } from '../../../../shared/ui';
+import { Button, Row, useConfirmDeletion, useSnackbar } from '../../../../shared/ui';
 import { useAppDispatch } from '../../../../store';
 import { deleteSchedule, setScheduleActive } from '../../../care';
 
@@ -16,7 +16,7 @@ interface ScheduleActionsProps {
 export function ScheduleActions({ schedule: { id, active }, onDeleted }: ScheduleActionsProps) {
   const { t } = useTranslation(['schedules', 'common']);
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showSnackbar = useSnackbar();
 
   const [toggleActive] = useAsyncAction(async () => {
@@ -24,13 +24,8 @@ export function ScheduleActions({ schedule: { id, active }, onDeleted }: Schedul
     showSnackbar({ message: t(active ? 'form.paused' : 'form.resumed') });
   });
 
-  const [confirmDelete] = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmTitle: t('common:delete'),
-      isDestructive: true,
-    });
+  const [confirmAndDelete] = useAsyncAction(async () => {
+    const isConfirmed = await confirmDeletion(t('delete.title'), t('delete.message'));
     if (!isConfirmed) return;
     await dispatch(deleteSchedule(id));
     showSnackbar({ message: t('delete.done') });
@@ -53,7 +48,7 @@ export function ScheduleActions({ schedule: { id, active }, onDeleted }: Schedul
         icon="trash-can-outline"
         variant="tonal"
         color="alert"
-        onPress={confirmDelete}
+        onPress={confirmAndDelete}
         style={styles.button}
       />
     </Row>
