@@ -16,7 +16,7 @@ async function deliverReminder(app: AppDriver) {
   return reminder;
 }
 
-test('acceptance check 8: Done on a reminder completes the task and sets the next due day', async ({
+test('Acceptance 8: Done on a reminder completes the task and sets the next due day', async ({
   app,
 }) => {
   const reminder = await deliverReminder(app);

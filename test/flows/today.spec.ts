@@ -95,3 +95,15 @@ test('a failed write leaves the task in place and shows an error', async ({ app 
   await expect(app.getByText(/^That didn't save, so nothing has changed/)).toBeVisible();
   await expect(getTaskTiles(app)).toHaveText([/Monty/]);
 });
+
+test('plants without a water schedule are reported until one is added', async ({ app }) => {
+  await app.launch({ edits: [putPlant({ nickname: 'Basil' }), putPlant()] });
+  const warning = app.getByText('2 plants have no watering schedule');
+  await expect(warning).toBeVisible();
+
+  await app.pressButton('Add one');
+  await app.pressButton('Save schedule');
+
+  await expect(getTaskTiles(app)).toHaveCount(2);
+  await expect(warning).toBeHidden();
+});

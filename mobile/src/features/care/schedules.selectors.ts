@@ -8,7 +8,7 @@ import {
   type ScheduleDraft,
 } from '@sunsill/core';
 
-import { type RootState, selectRecord } from '../../store';
+import { type RootState, selectPlants, selectRecord } from '../../store';
 import { selectCoverageRecords } from './careRecords.selectors';
 
 export interface CoveringSchedule {
@@ -41,4 +41,10 @@ export const selectCoveringSchedules = createSelector(
 export const selectScheduleOverrides = createSelector(
   [selectCoverageRecords, (_state: RootState, draft: ScheduleDraft) => draft],
   getScheduleOverrides,
+);
+
+/** The plants that no water schedule covers. A paused schedule still covers its plants. */
+export const selectPlantsWithoutWatering = createSelector(
+  [selectCoverageLookup, selectPlants],
+  (listCoverages, plants) => plants.filter(plant => listCoverages(plant, 'water').length === 0),
 );

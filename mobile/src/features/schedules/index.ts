@@ -2,6 +2,7 @@ export { SEASON_ICONS } from './careIcons';
 export { formatDueDay } from './careText';
 export { CareThumbnail } from './components/CareThumbnail';
 export { IntervalField } from './components/IntervalField';
+export { MissingWateringBanner } from './components/MissingWateringBanner';
 export { NextCareTile } from './components/plant/NextCareTile';
 export { PlantSchedulesTile } from './components/plant/PlantSchedulesTile';
 export { RowTile } from './components/RowTile';

@@ -1,3 +1,4 @@
+export { ActionBanner } from './ActionBanner';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';

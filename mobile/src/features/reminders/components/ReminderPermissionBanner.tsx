@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '../../../shared/hooks';
-import { radius, spacing } from '../../../shared/theme';
-import { Button, Icon, Row, Text, Tile } from '../../../shared/ui';
+import { ActionBanner } from '../../../shared/ui';
 import { selectDeviceSettings, selectPlants, useAppDispatch, useAppSelector } from '../../../store';
 import { enableReminders } from '../permission.thunks';
 import { selectHasReminderPermission } from '../reminders.slice';
@@ -19,23 +17,11 @@ export function ReminderPermissionBanner() {
 
   if (hasPermission !== false || !hasPlants) return null;
   return (
-    <Tile tint="action" style={styles.tile}>
-      <Row wrap gap="sm" justify="space-between">
-        <Row gap="sm">
-          <Icon name="bell-off-outline" color="action" />
-          <Text variant="label">{t('permission.title')}</Text>
-        </Row>
-        <Button
-          title={t(isDenied ? 'common:openSettings' : 'permission.request')}
-          variant="tonal"
-          isCompact
-          onPress={handlePress}
-        />
-      </Row>
-    </Tile>
+    <ActionBanner
+      icon="bell-off-outline"
+      message={t('permission.title')}
+      actionTitle={t(isDenied ? 'common:openSettings' : 'permission.request')}
+      onPress={handlePress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { borderRadius: radius.card, padding: spacing.sm, paddingLeft: spacing.md },
-});

@@ -10,7 +10,7 @@ import { selectToday, useAppSelector } from '../../../store';
 import { SessionExpiredBanner } from '../../account';
 import { selectDueTasks } from '../../care';
 import { ReminderPermissionBanner } from '../../reminders';
-import { useUndoableCare } from '../../schedules';
+import { MissingWateringBanner, useUndoableCare } from '../../schedules';
 import { RoomHeading } from '../components/RoomHeading';
 import { SeasonLine } from '../components/SeasonLine';
 import { TaskTile } from '../components/TaskTile';
@@ -25,6 +25,7 @@ function TodayListHeader() {
     <Column gap="md" style={styles.listHeader}>
       <ReminderPermissionBanner />
       <SessionExpiredBanner />
+      <MissingWateringBanner />
       <SeasonLine />
     </Column>
   );
