@@ -83,7 +83,8 @@ function createUpdateEdits(
 ): RecordEdit[] {
   const { plants, schedules } = context.records;
   const storedPlant = plants.find(({ id }) => id === plantId);
-  if (!storedPlant) throw new Error(`Plant ${plantId} was deleted while its form was open`);
+  // Deleted by a sync. The form closes to Plant Detail, which reports the deletion.
+  if (!storedPlant) return [];
 
   const changes = getPlantChanges(initialValues.plant, plant, storedPlant);
   const watering = changes.watering ?? storedPlant.watering;
