@@ -1,3 +1,3 @@
-export { JournalTimeline } from './components/JournalTimeline';
+export { JournalTimeline, type JournalTimelineHandle } from './components/JournalTimeline';
 export { JournalEntryScreen } from './pages/JournalEntryScreen';
 export { JournalPhotosScreen } from './pages/JournalPhotosScreen';
