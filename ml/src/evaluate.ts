@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { ModelIdentifier } from '../../backend/src/identify/modelIdentifier';
 import { ensureBackboneFile, runCommand } from './command';
-import { listLabeledPhotos, type LabeledPhoto } from './dataset/labeledPhotos';
+import { type LabeledPhoto, listLabeledPhotos } from './dataset/labeledPhotos';
 import { computeLocalAnswer, requestServerAnswer } from './evaluation/answers';
-import { printMetrics, type Answer } from './evaluation/metrics';
+import { type Answer, printMetrics } from './evaluation/metrics';
 import { mapWithProgress } from './progress';
 
 const USAGE = 'Usage: npm run ml:evaluate -- <directory>... [--server <url> | --head <file>]';

@@ -35,7 +35,9 @@ runCommand(async () => {
   const unlistedLabels = photos.flatMap(({ label }) =>
     label.isPlant && !label.speciesId ? label.name : [],
   );
-  console.log(`Labels outside the catalog: ${[...new Set(unlistedLabels)].join(', ') || 'none'}.`);
+  console.log(
+    `Labels outside the catalog: ${[...new Set(unlistedLabels)].join(', ') || 'none'}.\n`,
+  );
   console.log(`Left out ${excludedCount} near-duplicates of excluded photos.`);
   console.log(
     `Wrote ${values.output}: ${photos.length} photos, ${head.species.length} of ${SPECIES_CATALOG.length} species.`,

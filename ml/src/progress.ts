@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { SingleBar } from 'cli-progress';
 
 const LOG_INTERVAL_MS = 10_000;
@@ -25,6 +27,8 @@ export async function mapWithProgress<Item, Result>(
     for (const item of items) {
       results.push(await mapItem(item));
       bar?.increment();
+      // Lets the bar's timer and signal handlers run between synchronous items.
+      await setImmediate();
     }
   } finally {
     bar?.stop();

@@ -25,20 +25,16 @@ export async function writeLabeledPictures(directory: string, variant: number): 
   return directory;
 }
 
-/** Builds the tiny backbone and fits a head on drawn pictures, with the code behind `ml:fit`. */
-export async function buildTinyModel() {
+/** Writes the tiny backbone and two sources of pictures, and returns the options to fit on them. */
+export async function prepareTinyFit() {
   const directory = createTemporaryDirectory();
-  const model = {
-    backbonePath: path.join(directory, 'backbone.pth'),
-    headPath: path.join(directory, 'head.bin'),
-    threadCount: 1,
-  };
-  await writeFile(model.backbonePath, buildTinyCheckpoint());
+  const backbonePath = path.join(directory, 'backbone.pth');
+  await writeFile(backbonePath, buildTinyCheckpoint());
   const photoDirectories = await Promise.all(
     [1, 5].map(variant => writeLabeledPictures(path.join(directory, `source-${variant}`), variant)),
   );
-  await fitHeadFile({ ...model, photoDirectories, cacheDirectory: directory });
-  return model;
+  const headPath = path.join(directory, 'head.bin');
+  return { backbonePath, headPath, photoDirectories, cacheDirectory: directory, threadCount: 1 };
 }
 
 /**
@@ -47,8 +43,10 @@ export async function buildTinyModel() {
  * a toxic sago palm; `nonPlant` gets no suggestions. The caller closes the identifier.
  */
 export async function createTinyIdentifier() {
+  const options = await prepareTinyFit();
+  await fitHeadFile(options);
   const identifier = new ModelIdentifier();
-  await identifier.load(await buildTinyModel());
+  await identifier.load(options);
   const pictures: Record<PictureName, Buffer> = {
     monstera: await drawPicture('monstera'),
     spiderPlant: await drawPicture('spiderPlant'),

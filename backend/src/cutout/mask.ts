@@ -9,7 +9,7 @@ const TRANSPARENT_LEVEL = 48;
 const OPAQUE_LEVEL = 176;
 const MAX_ALPHA = 255;
 
-const MIN_OPAQUE_FRACTION = 0.035;
+const MIN_OPAQUE_FRACTION = 0.04;
 const MAX_VISIBLE_FRACTION = 0.95;
 
 export interface Mask {

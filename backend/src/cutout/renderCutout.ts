@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { decodePhoto, type Photo } from '../images/photo';
 import { convertToRegion } from '../models/bounds';
 import { CHANNEL_COUNT, readRgbImage } from '../models/rgbImage';
-import { MASK_SIZE, type Mask } from './mask';
+import { type Mask, MASK_SIZE } from './mask';
 
 const CUTOUT_MAX_EDGE_PIXELS = 1024;
 

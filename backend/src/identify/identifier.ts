@@ -7,6 +7,9 @@ export interface SpeciesProbability {
 
 export interface Identifier {
   isReady(): boolean;
-  /** Returns catalog species in descending probability, or none if the photo shows no plant. */
+  /**
+   * Returns catalog species in descending probability, or none if the photo shows no plant. What
+   * their sum lacks of 1 is the probability of any other plant.
+   */
   identify(photo: Photo, signal?: AbortSignal): Promise<SpeciesProbability[]>;
 }

@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import { receivePhoto } from '../images/photoUpload';
 import { createDisconnectSignal } from '../models/disconnectSignal';
-import { identifyPhoto, type IdentifyDependencies } from './identify.service';
+import { type IdentifyDependencies, identifyPhoto } from './identify.service';
 
 export function createIdentifyRouter(dependencies: IdentifyDependencies): Router {
   return Router().post('/identify', async (request, response) => {

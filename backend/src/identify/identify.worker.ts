@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { workerData } from 'piscina';
 
 import type { RgbImage } from '../models/rgbImage';
-import { loadBackbone, type Backbone, type BackboneOptions } from './backbone/backbone';
+import { type Backbone, type BackboneOptions, loadBackbone } from './backbone/backbone';
 import { decodeHead } from './head/headFile';
-import { predictSpecies, type Prediction } from './head/scoring';
+import { type Prediction, predictSpecies } from './head/prediction';
 import type { SpeciesHead } from './head/speciesHead';
 import { extractViewFeatures, type ViewFeatures } from './viewFeatures';
 
@@ -31,6 +31,6 @@ export default async function classifyView({
 }: ViewTask): Promise<ViewResult> {
   head ??= decodeHead(await readFile(options.headPath));
   backbone ??= await loadBackbone(options);
-  const features = await extractViewFeatures(backbone, view);
+  const features = await extractViewFeatures(backbone, view, head.projection.mean);
   return { ...features, ...predictSpecies(head, [...previousEmbeddings, features.embedding]) };
 }

@@ -1,12 +1,22 @@
-import { findSpeciesById, MAX_SUGGESTIONS, type IdentifyResult, type Species } from '@sunsill/core';
+import {
+  findSpeciesById,
+  type IdentifyResult,
+  MAX_SUGGESTIONS,
+  type Species,
+  SPECIES_CATALOG,
+} from '@sunsill/core';
 
 import type { SpeciesProbability } from './identifier';
 
 /** Chosen from cross-validated errors; see docs/identification.md. */
-export const MAX_TOXIC_PROBABILITY = 0.005;
+export const MAX_TOXIC_PROBABILITY = 0.002;
 
 /** A species offered as safe must be this many times as probable as all toxic species together. */
 export const MIN_SAFE_TO_TOXIC_RATIO = 3;
+
+/** The probability that a plant is toxic when it is none of the identifier's species. */
+const TOXIC_SPECIES_FRACTION =
+  SPECIES_CATALOG.filter(({ petSafe }) => petSafe === 'toxic').length / SPECIES_CATALOG.length;
 
 export interface SpeciesMatch {
   species: Species;
@@ -24,12 +34,21 @@ function resolveCandidate({ speciesId, probability }: SpeciesProbability): Speci
   return { species, probability };
 }
 
+function sumProbabilities(matches: SpeciesMatch[]): number {
+  return matches.reduce((sum, { probability }) => sum + probability, 0);
+}
+
 /** Selects the species to suggest, and decides whether the app may prefill any of them as safe. */
 export function selectMatches(candidates: SpeciesProbability[]): MatchSelection {
+  if (candidates.length === 0) return { matches: [], toxicProbability: 0, toxicLookalikeId: null };
+
   const matches = candidates.map(resolveCandidate);
   const toxicMatches = matches.filter(({ species }) => species.petSafe === 'toxic');
-  const toxicSum = toxicMatches.reduce((sum, { probability }) => sum + probability, 0);
-  const toxicProbability = Math.min(1, toxicSum);
+  const unmatchedProbability = Math.max(0, 1 - sumProbabilities(matches));
+  const toxicProbability = Math.min(
+    1,
+    sumProbabilities(toxicMatches) + unmatchedProbability * TOXIC_SPECIES_FRACTION,
+  );
 
   if (matches[0]?.species.petSafe !== 'safe' || toxicProbability > MAX_TOXIC_PROBABILITY) {
     const toxicLookalikeId = toxicMatches[0]?.species.speciesId ?? null;

@@ -26,11 +26,6 @@ export function sumVectors(vectors: Float32Array[], weights: number[] = []): Flo
   return sum;
 }
 
-/** Returns the unit vector midway between `vectors`, whatever their lengths. */
-export function averageDirections(vectors: Float32Array[]): Float32Array {
-  return normalizeVector(sumVectors(vectors.map(normalizeVector)));
-}
-
 /** Returns views of the rows of a row-major matrix. */
 export function splitRows(values: Float32Array, rowLength: number): Float32Array[] {
   return Array.from({ length: values.length / rowLength }, (_, row) =>
@@ -42,6 +37,14 @@ export function joinRows(rows: Float32Array[]): Float32Array {
   const values = new Float32Array(rows.length * (rows[0]?.length ?? 0));
   rows.forEach((row, index) => values.set(row, index * row.length));
   return values;
+}
+
+/** Returns the columns. A row that is shorter than the first is padded with zeros. */
+export function transposeRows(rows: ArrayLike<number>[]): Float32Array[] {
+  return Array.from(
+    rows[0] ?? [],
+    (_, column) => new Float32Array(rows.map(row => row[column] ?? 0)),
+  );
 }
 
 /** Rounds each row to integers within ±`maxLevel`, such that row ≈ integers × scale. */

@@ -1,8 +1,8 @@
 import type { Bounds } from '../models/bounds';
 import type { RgbImage } from '../models/rgbImage';
-import type { Backbone, Tokens } from './backbone/backbone';
+import type { Backbone } from './backbone/backbone';
 import { PATCH_SIZE } from './backbone/transformerGraph';
-import { averageDirections, computeDotProduct, splitRows, sumVectors } from './vectors';
+import { computeDotProduct, normalizeVector, splitRows, sumVectors } from './vectors';
 
 /** Increase this, and refit the head, after any change to the views or their embeddings. */
 export const EMBEDDING_VERSION = 1;
@@ -10,6 +10,7 @@ export const EMBEDDING_VERSION = 1;
 /** The share of the foreground weight that may lie beyond each edge of the bounds. */
 const TRIMMED_WEIGHT_FRACTION = 0.03;
 const MIN_BOUNDS_FRACTION = 0.25;
+const CROP_VIEW_WEIGHT = 2;
 
 export interface ViewFeatures {
   embedding: Float32Array;
@@ -17,12 +18,12 @@ export interface ViewFeatures {
 }
 
 /**
- * Weights each patch by how much it resembles the class token. In a photo of a plant, the upper
+ * Weights each patch by how much it resembles `target`. When `target` describes a plant, the upper
  * half of that range covers the leaves and flowers and excludes the pot and the room.
  */
-function computeForegroundWeights({ classToken, patchTokens }: Tokens): number[] {
+function computeForegroundWeights(patchTokens: Float32Array[], target: Float32Array): number[] {
   const similarities = patchTokens.map(
-    token => computeDotProduct(token, classToken) / Math.sqrt(computeDotProduct(token, token)),
+    token => computeDotProduct(token, target) / Math.sqrt(computeDotProduct(token, token)),
   );
   const midrange = (Math.min(...similarities) + Math.max(...similarities)) / 2;
   return similarities.map(similarity => Math.max(similarity - midrange, Number.EPSILON));
@@ -48,19 +49,32 @@ function findForegroundRange(profile: Float32Array): [start: number, end: number
   return [Math.max(0, start - padding), Math.min(1, end + padding)];
 }
 
+function findForegroundBounds(weights: number[], columnCount: number): Bounds {
+  const weightRows = splitRows(Float32Array.from(weights), columnCount);
+  const [left, right] = findForegroundRange(sumVectors(weightRows));
+  const [top, bottom] = findForegroundRange(Float32Array.from(weightRows, sumValues));
+  return { left, top, right, bottom };
+}
+
+/**
+ * `plantBounds` encloses what resembles `meanPlantEmbedding`. Without that argument it encloses the
+ * photo's main subject, which in a furnished room can be a chair.
+ */
 export async function extractViewFeatures(
   backbone: Backbone,
   view: RgbImage,
+  meanPlantEmbedding?: Float32Array,
 ): Promise<ViewFeatures> {
-  const tokens = await backbone(view);
-  const weights = computeForegroundWeights(tokens);
-  const foregroundToken = sumVectors(tokens.patchTokens, weights);
-
-  const weightRows = splitRows(Float32Array.from(weights), view.width / PATCH_SIZE);
-  const [left, right] = findForegroundRange(sumVectors(weightRows));
-  const [top, bottom] = findForegroundRange(Float32Array.from(weightRows, sumValues));
+  const { classToken, patchTokens } = await backbone(view);
+  const subjectToken = sumVectors(patchTokens, computeForegroundWeights(patchTokens, classToken));
+  const plantWeights = computeForegroundWeights(patchTokens, meanPlantEmbedding ?? classToken);
   return {
-    embedding: averageDirections([tokens.classToken, foregroundToken]),
-    plantBounds: { left, top, right, bottom },
+    embedding: normalizeVector(sumVectors([classToken, subjectToken].map(normalizeVector))),
+    plantBounds: findForegroundBounds(plantWeights, view.width / PATCH_SIZE),
   };
+}
+
+/** Merges the full view's embedding with the crop view's, if there is one. */
+export function combineViewEmbeddings(embeddings: Float32Array[]): Float32Array {
+  return normalizeVector(sumVectors(embeddings, [1, CROP_VIEW_WEIGHT]));
 }

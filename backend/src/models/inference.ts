@@ -1,12 +1,12 @@
 import { availableParallelism } from 'node:os';
 
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { type InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage';
 
 const MAX_THREAD_COUNT = 4;
 
-/** Half of the cores, so that identification and cutouts can run at the same time. */
+/** Half of the cores (2 to 4), so that identification and cutouts can run at the same time. */
 export const DEFAULT_THREAD_COUNT = Math.min(
   MAX_THREAD_COUNT,
   availableParallelism(),
@@ -14,7 +14,7 @@ export const DEFAULT_THREAD_COUNT = Math.min(
 );
 
 /** One entry per color channel, on the 0–255 scale. */
-export type ChannelStatistics = { mean: number; deviation: number }[];
+type ChannelStatistics = { mean: number; deviation: number }[];
 
 export function createSessionOptions(threadCount: number): InferenceSession.SessionOptions {
   return {

@@ -1,6 +1,6 @@
 import { ApiError } from '../http/apiError';
 
-export interface QueueLimits {
+interface QueueLimits {
   /** The most tasks that may wait behind the running one. */
   maxWaitingCount: number;
   retryAfterSeconds: number;

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
-import { parseLabel, type Label } from './labels';
+import { type Label, parseLabel } from './labels';
 
 const MANIFEST_FILE_NAME = 'manifest.tsv';
 const PHOTO_FILE_PATTERN = /^[^.].*\.(jpe?g|png|webp)$/i;

@@ -7,13 +7,15 @@ export interface Label {
   /** Equal for two directory names that mean the same class. */
   name: string;
   isPlant: boolean;
+  /** In lower case. */
+  genus?: string;
   /** The catalog entry that the photo is an example of, if any. */
   speciesId?: string;
   /** The answers that count as correct. Empty for a plant outside the catalog. */
   acceptedSpeciesIds: string[];
 }
 
-function getGenus(scientificName: string): string {
+export function getGenus(scientificName: string): string {
   return scientificName.toLowerCase().replace(/ .*/, '');
 }
 
@@ -36,5 +38,5 @@ export function parseLabel(directoryName: string): Label {
   ).map(species => species.speciesId);
 
   const speciesId = entry?.speciesId ?? acceptedSpeciesIds[0];
-  return { name: speciesId ?? name, isPlant: true, speciesId, acceptedSpeciesIds };
+  return { name: speciesId ?? name, isPlant: true, genus, speciesId, acceptedSpeciesIds };
 }

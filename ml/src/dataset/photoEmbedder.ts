@@ -3,20 +3,24 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
-  loadBackbone,
   type BackboneOptions,
+  loadBackbone,
 } from '../../../backend/src/identify/backbone/backbone';
-import { joinRows } from '../../../backend/src/identify/vectors';
 import { EMBEDDING_VERSION, extractViewFeatures } from '../../../backend/src/identify/viewFeatures';
 import { renderCropView, renderFullView } from '../../../backend/src/identify/views';
 import { inspectPhoto } from '../../../backend/src/images/photo';
 import { computeFileSha256 } from '../../../backend/src/models/modelFile';
 
+import { computeFingerprint, FINGERPRINT_LENGTH } from './duplicates';
 import type { LabeledPhoto } from './labeledPhotos';
+
+/** Fewer patches than the server's crop view has, which halves the time to embed it. */
+const CROP_VIEW_PATCH_COUNT = 400;
 
 export interface EmbeddedPhoto extends LabeledPhoto {
   fullEmbedding: Float32Array;
   cropEmbedding: Float32Array;
+  fingerprint: Float32Array;
 }
 
 export interface EmbedderOptions extends BackboneOptions {
@@ -33,8 +37,11 @@ export async function createPhotoEmbedder(options: EmbedderOptions) {
   async function writeEmbeddings(photoPath: string, cachePath: string): Promise<void> {
     const photo = await inspectPhoto(await readFile(photoPath));
     const full = await extractViewFeatures(backbone, await renderFullView(photo));
-    const crop = await extractViewFeatures(backbone, await renderCropView(photo, full.plantBounds));
-    await writeFile(`${cachePath}.partial`, joinRows([full.embedding, crop.embedding]));
+    const cropView = await renderCropView(photo, full.plantBounds, CROP_VIEW_PATCH_COUNT);
+    const crop = await extractViewFeatures(backbone, cropView);
+    const fingerprint = await computeFingerprint(photo);
+    const values = Float32Array.of(...full.embedding, ...crop.embedding, ...fingerprint);
+    await writeFile(`${cachePath}.partial`, values);
     await rename(`${cachePath}.partial`, cachePath);
   }
 
@@ -47,11 +54,12 @@ export async function createPhotoEmbedder(options: EmbedderOptions) {
     }
 
     const values = new Float32Array(new Uint8Array(await readFile(cachePath)).buffer);
-    const length = values.length / 2;
+    const length = (values.length - FINGERPRINT_LENGTH) / 2;
     return {
       ...photo,
       fullEmbedding: values.subarray(0, length),
-      cropEmbedding: values.subarray(length),
+      cropEmbedding: values.subarray(length, 2 * length),
+      fingerprint: values.subarray(2 * length),
     };
   };
 }

@@ -3,12 +3,12 @@ import { setTimeout } from 'node:timers/promises';
 
 import { identifyResultSchema } from '@sunsill/core';
 
-import { rankSpecies } from '../../../backend/src/identify/head/scoring';
+import { rankSpecies } from '../../../backend/src/identify/head/prediction';
 import type { SpeciesHead } from '../../../backend/src/identify/head/speciesHead';
 import type { Identifier } from '../../../backend/src/identify/identifier';
 import { inspectPhoto } from '../../../backend/src/images/photo';
 import type { HeldOutPhoto } from '../fitting/crossValidation';
-import { createAnswer, type Answer } from './metrics';
+import { type Answer, createAnswer } from './metrics';
 
 /** Posts the photo to a running server, and waits whenever that server is busy or rate-limits. */
 export async function requestServerAnswer(serverUrl: string, photoPath: string): Promise<Answer> {
@@ -34,7 +34,7 @@ export async function computeLocalAnswer(
   return createAnswer(await identifier.identify(await inspectPhoto(await readFile(photoPath))));
 }
 
-/** Returns what the server would answer if its head lacked the photo's source. */
+/** Returns the answer of a head that lacks the photo's source, without the plant detector. */
 export function computeHeldOutAnswer(
   { featureWeights }: SpeciesHead,
   { species, features }: HeldOutPhoto,

@@ -9,10 +9,11 @@ const HIGH_CONFIDENCE = 0.8;
 /** The part of an `IdentifyResult` that is scored. */
 export interface Answer {
   suggestions: { speciesId: string; confidence: number; petSafe: PetSafety }[];
+  toxicProbability: number;
   toxicLookalikeId: string | null;
 }
 
-export interface Outcome extends Answer {
+interface Outcome extends Answer {
   label: Label;
 }
 
@@ -22,13 +23,13 @@ interface Ratio {
 }
 
 export function createAnswer(candidates: SpeciesProbability[]): Answer {
-  const { matches, toxicLookalikeId } = selectMatches(candidates);
+  const { matches, ...toxicity } = selectMatches(candidates);
   const suggestions = matches.map(({ species: { speciesId, petSafe }, probability }) => ({
     speciesId,
     petSafe,
     confidence: probability,
   }));
-  return { suggestions, toxicLookalikeId };
+  return { suggestions, ...toxicity };
 }
 
 function isCorrectWithin({ label, suggestions }: Outcome, suggestionCount: number): boolean {
@@ -47,6 +48,10 @@ function isPrefilledSafeWithin(
   );
 }
 
+function selectPlants(outcomes: Outcome[], petSafety: PetSafety): Outcome[] {
+  return outcomes.filter(({ label }) => findSpeciesById(label.name)?.petSafe === petSafety);
+}
+
 function countOutcomes(outcomes: Outcome[], isCounted: (outcome: Outcome) => boolean): Ratio {
   return { count: outcomes.filter(isCounted).length, total: outcomes.length };
 }
@@ -57,8 +62,6 @@ export function computeMetrics(outcomes: Outcome[]) {
   const confident = plants.filter(({ suggestions }) =>
     suggestions.some(({ confidence }) => confidence >= HIGH_CONFIDENCE),
   );
-  const selectPlants = (petSafety: PetSafety) =>
-    plants.filter(({ label }) => findSpeciesById(label.name)?.petSafe === petSafety);
   const isRefused = ({ suggestions }: Outcome) => suggestions.length === 0;
   return {
     'Top-1': countOutcomes(plants, outcome => isCorrectWithin(outcome, 1)),
@@ -69,10 +72,10 @@ export function computeMetrics(outcomes: Outcome[]) {
     'Non-plants refused': countOutcomes(nonPlants, isRefused),
     'Plants refused': countOutcomes(plants, isRefused),
     'Toxic plants with any suggestion prefilled safe': countOutcomes(
-      selectPlants('toxic'),
+      selectPlants(outcomes, 'toxic'),
       outcome => isPrefilledSafeWithin(outcome, 3),
     ),
-    'Safe plants prefilled safe': countOutcomes(selectPlants('safe'), outcome =>
+    'Safe plants prefilled safe': countOutcomes(selectPlants(outcomes, 'safe'), outcome =>
       isPrefilledSafeWithin(outcome, 1),
     ),
   };
@@ -86,4 +89,14 @@ export function printMetrics(outcomes: Outcome[]): void {
       { count, total, percent: Number(((100 * count) / total).toFixed(1)) },
     ]);
   console.table(Object.fromEntries(rows));
+
+  // `MAX_TOXIC_PROBABILITY` must stay below the lowest of these.
+  const lowestProbabilities = selectPlants(outcomes, 'toxic')
+    .filter(({ suggestions }) => suggestions[0]?.petSafe === 'safe')
+    .map(({ toxicProbability }) => toxicProbability.toFixed(4))
+    .sort()
+    .slice(0, 5);
+  console.log(
+    `Lowest toxicProbability of toxic plants taken for safe ones: ${lowestProbabilities.join(', ') || 'none'}.`,
+  );
 }

@@ -2,10 +2,10 @@ import { groupBy } from '@sunsill/core';
 
 import {
   computeSpeciesFeatures,
-  whitenEmbedding,
+  projectEmbedding,
 } from '../../../backend/src/identify/head/scoring';
 import type { HeadSpecies } from '../../../backend/src/identify/head/speciesHead';
-import { averageDirections } from '../../../backend/src/identify/vectors';
+import { combineViewEmbeddings } from '../../../backend/src/identify/viewFeatures';
 import type { EmbeddedPhoto } from '../dataset/photoEmbedder';
 import { fitSpeciesExamples } from './speciesExamples';
 
@@ -40,9 +40,12 @@ export function holdOutFold(photos: EmbeddedPhoto[], fold: EmbeddedPhoto[]): Hel
   const trainingPhotos = photos.filter(photo => !fold.includes(photo));
   if (!trainingPhotos.some(({ label }) => label.speciesId)) return [];
 
-  const { whitening, species } = fitSpeciesExamples(trainingPhotos);
+  const { projection, species } = fitSpeciesExamples(trainingPhotos);
   const computeFeatures = (...embeddings: Float32Array[]) =>
-    computeSpeciesFeatures(species, whitenEmbedding(whitening, averageDirections(embeddings)));
+    computeSpeciesFeatures(
+      species,
+      projectEmbedding(projection, combineViewEmbeddings(embeddings)),
+    );
   const catalogPhotos = fold.filter(({ label }) => label.speciesId);
   return catalogPhotos.map(photo => ({
     photo,

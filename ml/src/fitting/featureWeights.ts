@@ -4,9 +4,20 @@ import { computeProbabilities } from '../../../backend/src/identify/head/scoring
 import { computeDotProduct } from '../../../backend/src/identify/vectors';
 
 /** The starting point, and the result when there is too little held-out data to move it. */
-const PRIOR_WEIGHTS = [17, 7, -0.8, -0.3];
+const PRIOR_WEIGHTS = Object.values({
+  noneOfThese: 1,
+  centroid: 6,
+  genusCentroid: 2,
+  examples: 13,
+  rank: -0.6,
+  sourceCount: 1.1,
+  photoCount: -1.2,
+  compactness: -5.5,
+  catchAllGenus: -2,
+});
 const PRIOR_STRENGTH = 0.05;
 const ITERATION_COUNT = 8;
+const MIN_RELEVANT_PROBABILITY = 1e-5;
 
 /** A photo whose label is less probable than this is probably mislabeled, and counts less. */
 const LABEL_NOISE_PROBABILITY = 0.001;
@@ -20,6 +31,17 @@ export interface CalibrationSample {
 
 function multiplyElements(left: Float32Array, right: Float32Array): Float32Array {
   return left.map((value, index) => value * (right[index] ?? 0));
+}
+
+/** Drops the incorrect species that are too improbable to affect the fit, which is most of them. */
+function pruneSample({ features, targets, weight }: CalibrationSample): CalibrationSample {
+  const indexes = [...computeProbabilities(features, PRIOR_WEIGHTS)].flatMap(
+    (probability, index) =>
+      probability >= MIN_RELEVANT_PROBABILITY || targets[index] ? index : [],
+  );
+  const selectElements = (values: Float32Array) =>
+    new Float32Array(indexes.map(index => values[index] ?? 0));
+  return { features: features.map(selectElements), targets: selectElements(targets), weight };
 }
 
 function computeNewtonStep(samples: CalibrationSample[], weights: number[]): Matrix {
@@ -46,9 +68,10 @@ function computeNewtonStep(samples: CalibrationSample[], weights: number[]): Mat
 
 /** Maximizes the likelihood of the correct species, which also calibrates the confidence. */
 export function fitFeatureWeights(samples: CalibrationSample[]): number[] {
+  const prunedSamples = samples.map(pruneSample);
   const weights = Matrix.columnVector(PRIOR_WEIGHTS);
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    weights.add(computeNewtonStep(samples, weights.to1DArray()));
+    weights.add(computeNewtonStep(prunedSamples, weights.to1DArray()));
   }
   return weights.to1DArray();
 }

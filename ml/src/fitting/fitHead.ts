@@ -6,14 +6,20 @@ import { fitFeatureWeights } from './featureWeights';
 import { fitPlantDetector } from './plantDetector';
 import { fitSpeciesExamples } from './speciesExamples';
 
+/** The last target, "none of these", is set when the head has no correct species. */
+function createTargets({ photo, species }: HeldOutPhoto): Float32Array {
+  const isCorrect = species.map(({ speciesId }) =>
+    photo.label.acceptedSpeciesIds.includes(speciesId),
+  );
+  return new Float32Array([...isCorrect, !isCorrect.includes(true)].map(Number));
+}
+
 function calibrateStage(heldOutPhotos: HeldOutPhoto[], stage: keyof HeldOutPhoto['features']) {
   return fitFeatureWeights(
-    heldOutPhotos.map(({ photo, weight, species, features }) => ({
-      features: features[stage],
-      targets: Float32Array.from(species, ({ speciesId }) =>
-        Number(photo.label.acceptedSpeciesIds.includes(speciesId)),
-      ),
-      weight,
+    heldOutPhotos.map(heldOut => ({
+      features: heldOut.features[stage],
+      targets: createTargets(heldOut),
+      weight: heldOut.weight,
     })),
   );
 }

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { encodeHead } from '../../../backend/src/identify/head/headFile';
 import { isNearDuplicate } from '../dataset/duplicates';
-import { listLabeledPhotos, type LabeledPhoto } from '../dataset/labeledPhotos';
+import { type LabeledPhoto, listLabeledPhotos } from '../dataset/labeledPhotos';
 import { createPhotoEmbedder, type EmbedderOptions } from '../dataset/photoEmbedder';
 import { mapWithProgress, type ProgressOptions } from '../progress';
 import { holdOutFold, splitIntoFolds } from './crossValidation';

@@ -4,10 +4,10 @@ import { sumVectors } from '../../../backend/src/identify/vectors';
 import type { EmbeddedPhoto } from '../dataset/photoEmbedder';
 
 const ITERATION_COUNT = 200;
-const LEARNING_RATE = 10;
+const LEARNING_RATE = 40;
 
 /** The plants' share of the loss. Refusing a plant is the worse error. */
-const PLANT_WEIGHT = 0.8;
+const PLANT_WEIGHT = 0.9;
 
 /** Fits by gradient descent. The fixed iteration count is the only regularization. */
 export function fitPlantDetector(photos: EmbeddedPhoto[]): PlantDetector {

@@ -26,7 +26,7 @@ export interface BackboneOptions {
   threadCount?: number;
 }
 
-export interface Tokens {
+interface Tokens {
   classToken: Float32Array;
   /** In row-major order. */
   patchTokens: Float32Array[];

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { Parser } from 'pickleparser';
 
-export interface WeightTensor {
+interface WeightTensor {
   shape: number[];
   values: Float32Array;
 }

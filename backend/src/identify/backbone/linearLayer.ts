@@ -6,7 +6,7 @@ export type Precision = 'float' | 'quantized';
 /** Seven bits: with eight, the 16-bit sums of AVX2's integer multiply-add saturate. */
 const MAX_QUANTIZED_WEIGHT = 63;
 
-export interface LinearLayer {
+interface LinearLayer {
   /** One row per output, as PyTorch stores it. */
   weights: Float32Array;
   bias: Float32Array;

@@ -1,6 +1,6 @@
 import { OMITTED_INPUT, OnnxGraph } from '../../models/onnxGraph';
 import { CHANNEL_COUNT } from '../../models/rgbImage';
-import { getWeight, type Checkpoint } from './checkpoint';
+import { type Checkpoint, getWeight } from './checkpoint';
 import { addLinearLayer, type Precision } from './linearLayer';
 
 export const PATCH_SIZE = 14;

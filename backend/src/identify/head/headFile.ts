@@ -14,23 +14,30 @@ type HeadArchive = Record<'head.json' | 'parameters.float32' | 'vectors.int8', U
 interface HeadMetadata extends Pick<SpeciesHead, 'embeddingVersion' | 'featureWeights'> {
   embeddingLength: number;
   plantDetectorBias: number;
-  species: (Omit<HeadSpecies, 'centroid' | 'examples'> & { exampleCount: number })[];
+  projectedLength: number;
+  species: (Pick<HeadSpecies, 'speciesId' | 'priorFeatures'> & { exampleWeights: number[] })[];
 }
 
 export function encodeHead(head: SpeciesHead): Uint8Array {
-  const { embeddingVersion, featureWeights, whitening, species, plantDetector } = head;
+  const { embeddingVersion, featureWeights, projection, species, plantDetector } = head;
   const metadata: HeadMetadata = {
     embeddingVersion,
     featureWeights,
-    embeddingLength: whitening.mean.length,
+    embeddingLength: projection.mean.length,
     plantDetectorBias: plantDetector.bias,
-    species: species.map(({ centroid, examples, ...fields }) => ({
-      ...fields,
-      exampleCount: examples.length,
+    projectedLength: projection.rows.length,
+    species: species.map(({ speciesId, priorFeatures, examples }) => ({
+      speciesId,
+      priorFeatures,
+      exampleWeights: examples.map(({ weight }) => weight),
     })),
   };
-  const parameters = [plantDetector.weights, whitening.mean, ...whitening.rows];
-  const unitVectors = species.flatMap(({ centroid, examples }) => [centroid, ...examples]);
+  const parameters = [plantDetector.weights, projection.mean, ...projection.rows];
+  const unitVectors = species.flatMap(({ centroid, genusCentroid, examples }) => [
+    centroid,
+    genusCentroid,
+    ...examples.map(({ vector }) => vector),
+  ]);
   const archive: HeadArchive = {
     'head.json': strToU8(JSON.stringify(metadata)),
     'parameters.float32': new Uint8Array(joinRows(parameters).buffer),
@@ -54,16 +61,17 @@ export function decodeHead(fileBytes: Uint8Array): SpeciesHead {
     embeddingLength,
   );
   const quantizedValues = new Float32Array(new Int8Array(archive['vectors.int8'].buffer));
-  const unitVectors = splitRows(quantizedValues, embeddingLength).map(normalizeVector);
+  const unitVectors = splitRows(quantizedValues, metadata.projectedLength).map(normalizeVector);
   return {
     embeddingVersion,
     featureWeights,
     plantDetector: { weights: shiftRow(parameters), bias: metadata.plantDetectorBias },
-    whitening: { mean: shiftRow(parameters), rows: parameters },
-    species: metadata.species.map(({ exampleCount, ...fields }) => ({
+    projection: { mean: shiftRow(parameters), rows: parameters },
+    species: metadata.species.map(({ exampleWeights, ...fields }) => ({
       ...fields,
       centroid: shiftRow(unitVectors),
-      examples: unitVectors.splice(0, exampleCount),
+      genusCentroid: shiftRow(unitVectors),
+      examples: exampleWeights.map(weight => ({ vector: shiftRow(unitVectors), weight })),
     })),
   };
 }

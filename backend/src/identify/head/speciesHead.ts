@@ -1,18 +1,18 @@
-export interface Whitening {
+/** Maps an embedding to the directions that best separate species. */
+export interface Projection {
   mean: Float32Array;
-  /** The rows of the matrix that turns the within-species covariance into the identity. */
   rows: Float32Array[];
 }
 
+/** The vectors are projected embeddings of unit length. */
 export interface HeadSpecies {
   speciesId: string;
-  /** The catalog's popularity rank. */
-  rank: number;
-  /** The number of photos, with repeats from one source discounted. */
-  effectivePhotoCount: number;
-  /** The centroid and the examples are whitened unit vectors. */
+  /** The features that do not depend on the photo, such as popularity. */
+  priorFeatures: number[];
   centroid: Float32Array;
-  examples: Float32Array[];
+  genusCentroid: Float32Array;
+  /** The weights sum to 1. */
+  examples: { vector: Float32Array; weight: number }[];
 }
 
 /** A logistic regression on the embedding. */
@@ -24,7 +24,7 @@ export interface PlantDetector {
 /** The fitted part of the identifier, which maps embeddings to species. `ml:fit` produces it. */
 export interface SpeciesHead {
   embeddingVersion: number;
-  whitening: Whitening;
+  projection: Projection;
   species: HeadSpecies[];
   /** One weight for each vector that `computeSpeciesFeatures` returns. */
   featureWeights: { oneView: number[]; twoViews: number[] };
