@@ -22,6 +22,17 @@ const CATEGORY_ID = 'care-reminder';
 /** Notifee launches the main activity for this press action id, and for no other. */
 export const OPEN_ACTION_ID = 'default';
 
+/**
+ * Below Android 12, Notifee numbers its pending intents from a counter that restarts with the
+ * process, so the buttons of an older notification would log care for a newer one's plants.
+ */
+const MIN_API_LEVEL_FOR_ACTIONS = 31;
+
+interface TargetPlatform {
+  OS: PlatformOSType;
+  Version: number | string;
+}
+
 export function createChannel(labels: ReminderLabels): AndroidChannel {
   return {
     id: CHANNEL_ID,
@@ -48,7 +59,12 @@ export function createTrigger(timestamp: Timestamp): TimestampTrigger {
   };
 }
 
-function createAndroidOptions(reminder: Reminder, labels: ReminderLabels): NotificationAndroid {
+function createAndroidOptions(
+  reminder: Reminder,
+  labels: ReminderLabels,
+  apiLevel: number,
+): NotificationAndroid {
+  const actions = apiLevel >= MIN_API_LEVEL_FOR_ACTIONS ? CARE_ACTIONS : [];
   const { groupId, kind, fireAt } = reminder;
   return {
     channelId: CHANNEL_ID,
@@ -57,7 +73,7 @@ function createAndroidOptions(reminder: Reminder, labels: ReminderLabels): Notif
     timestamp: fireAt,
     showTimestamp: true,
     pressAction: { id: OPEN_ACTION_ID },
-    actions: CARE_ACTIONS.map(id => ({ title: labels.actionTitles[id], pressAction: { id } })),
+    actions: actions.map(id => ({ title: labels.actionTitles[id], pressAction: { id } })),
     ...(groupId !== null && {
       groupId,
       groupSummary: kind === 'header',
@@ -82,14 +98,14 @@ function encodeText(text: string, platform: PlatformOSType): string {
 export function createNotification(
   reminder: Reminder,
   labels: ReminderLabels,
-  platform: PlatformOSType,
+  platform: TargetPlatform,
 ): Notification {
   return {
     id: reminder.id,
-    title: encodeText(reminder.title, platform),
-    body: encodeText(reminder.body, platform),
+    title: encodeText(reminder.title, platform.OS),
+    body: encodeText(reminder.body, platform.OS),
     data: { reminder: JSON.stringify(reminder) },
-    android: createAndroidOptions(reminder, labels),
+    android: createAndroidOptions(reminder, labels, Number(platform.Version)),
     ios: createIosOptions(reminder),
   };
 }

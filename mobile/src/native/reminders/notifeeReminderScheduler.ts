@@ -55,7 +55,7 @@ export const notifeeReminderScheduler: ReminderScheduler = {
     await Promise.all(
       reminders.map(async reminder =>
         notifee.createTriggerNotification(
-          createNotification(reminder, labels, Platform.OS),
+          createNotification(reminder, labels, Platform),
           createTrigger(Math.max(reminder.fireAt, Date.now() + MIN_TRIGGER_DELAY_MS)),
         ),
       ),

@@ -40,7 +40,10 @@ async function scheduleReminder(fields: Partial<Reminder> = {}) {
 
 /** Jest runs as iOS, where Notifee only logs an invalid `android` section. */
 function validateAndroidOptions(fields: Partial<Reminder> = {}) {
-  const { android } = createNotification({ ...REMINDER, ...fields }, LABELS, 'android');
+  const { android } = createNotification({ ...REMINDER, ...fields }, LABELS, {
+    OS: 'android',
+    Version: 31,
+  });
   return validateAndroidNotification(android);
 }
 
@@ -126,7 +129,7 @@ test.each([
   ['ios', '<b>Ivy &amp; Co'],
 ] as const)('markup in a nickname stays text on %s', (platform, expected) => {
   const reminder = { ...REMINDER, title: '<b>Ivy &amp; Co' };
-  expect(createNotification(reminder, LABELS, platform).title).toBe(expected);
+  expect(createNotification(reminder, LABELS, { OS: platform }).title).toBe(expected);
 });
 
 describe.each(['app.notifee.notification-event', 'app.notifee.notification-event-background'])(
@@ -142,7 +145,7 @@ describe.each(['app.notifee.notification-event', 'app.notifee.notification-event
       ['DISMISSED', undefined, []],
       ['TRIGGER_NOTIFICATION_CREATED', undefined, []],
     ] as const)('of type %s is forwarded only if it is a press', (type, pressAction, expected) => {
-      const notification = createNotification(REMINDER, LABELS, 'ios');
+      const notification = createNotification(REMINDER, LABELS, { OS: 'ios' });
       DeviceEventEmitter.emit(eventName, {
         type: EventType[type],
         detail: { notification, pressAction },
@@ -151,3 +154,9 @@ describe.each(['app.notifee.notification-event', 'app.notifee.notification-event
     });
   },
 );
+
+test('a reminder has no action buttons below Android 12', () => {
+  const { android } = createNotification(REMINDER, LABELS, { OS: 'android', Version: 30 });
+
+  expect(android.actions).toEqual([]);
+});
