@@ -129,6 +129,17 @@ test('a canceled identification can be started again', async ({ app, page }) => 
   await expect(app.getByRole('article', 'Monstera')).toBeVisible();
 });
 
+test('a canceled picker leaves the screen ready for another photo', async ({ app, page }) => {
+  await openAddPlant(app);
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressButton('Take a photo');
+
+  await (await fileChooser).element().dispatchEvent('cancel');
+
+  await expect(app.getByRole('button', 'Take a photo')).toBeEnabled();
+  await expect(app.getByRole('status')).toBeHidden();
+});
+
 test('a denied camera permission offers the system settings', async ({ app, page }) => {
   await page.addInitScript(() => localStorage.setItem('preview.isCameraDenied', 'true'));
   await openAddPlant(app);

@@ -21,13 +21,16 @@ export async function prepareModelFile(
     noTTYOutput: true,
   });
 
-  function onProgress(receivedBytes: number, totalBytes: number) {
+  function reportProgress(receivedBytes: number, totalBytes: number) {
     if (!progressBar.isActive) progressBar.start(convertToMegabytes(totalBytes), 0);
     progressBar.update(convertToMegabytes(receivedBytes));
   }
 
   try {
-    return await ensureModelFile({ ...model, url }, { directory, onProgress, signal });
+    return await ensureModelFile(
+      { ...model, url },
+      { directory, onProgress: reportProgress, signal },
+    );
   } finally {
     progressBar.stop();
   }

@@ -27,7 +27,7 @@ function sendWrongCodes(credentials, count: number) {
   return Promise.all(Array.from({ length: count }, () => getErrorCode({ ...credentials, code })));
 }
 
-function ageChallenge(minutes: number) {
+function backdateChallenge(minutes: number) {
   return server.dataSource.query(
     'UPDATE email_challenges SET expires_at = expires_at - make_interval(mins => $2) WHERE email = $1',
     [email, minutes],
@@ -72,7 +72,7 @@ describe('e-mail sign-in', () => {
     [10, 401],
   ])('answers a code that is %i minutes old with %i', async (minutes, expectedStatus) => {
     const credentials = await requestEmailCode(server, email);
-    await ageChallenge(minutes);
+    await backdateChallenge(minutes);
 
     expect((await postSession(server, credentials)).status).toBe(expectedStatus);
   });
@@ -120,7 +120,7 @@ describe('e-mail sign-in', () => {
 
   it('ends a lockout when its code expires', async () => {
     await sendWrongCodes(await requestEmailCode(server, email), EMAIL_CODE_MAX_ATTEMPTS);
-    await ageChallenge(10);
+    await backdateChallenge(10);
 
     expect((await signInByEmail(server, email)).session.account.email).toBe(email);
   });

@@ -1,6 +1,6 @@
 import type { Point } from '../geometry/path';
 import { getAxisPoint, type Pose } from '../geometry/pose';
-import { createRange, getJitter, interpolate } from '../geometry/sequences';
+import { createRange, getJitter, interpolateNumber } from '../geometry/sequences';
 
 interface FanLayout {
   count: number;
@@ -36,7 +36,7 @@ export function arrangeFan(layout: FanLayout): Pose[] {
     x: origin.x + (offset * baseWidth) / 2,
     y: origin.y,
     angle: offset * spread,
-    length: interpolate(...lengths, Math.abs(offset)) * (1 + 0.05 * getJitter(index + count)),
+    length: interpolateNumber(...lengths, Math.abs(offset)) * (1 + 0.05 * getJitter(index + count)),
     bend: bend * (offset + 0.12 * getJitter(index)),
   }));
 }
@@ -55,13 +55,13 @@ export function arrangeAlongStems(stems: Pose[], layout: StemLayout): Pose[] {
   const [firstLength, middleLength, lastLength] = layout.lengths;
   return stems.flatMap(stem => {
     const sideLeaves = createRange(0, 1, nodeCount).flatMap((progress, index) => {
-      const node = getAxisPoint(stem, interpolate(start, 1, index / (nodeCount - 0.4)));
+      const node = getAxisPoint(stem, interpolateNumber(start, 1, index / (nodeCount - 0.4)));
       const endLength = progress < 0.5 ? firstLength : lastLength;
       const sides = isAlternate ? [(-1) ** index] : [-1, 1];
       return sides.map(side => ({
         ...node,
-        angle: node.angle + side * interpolate(...angles, progress),
-        length: interpolate(middleLength, endLength, (2 * progress - 1) ** 2),
+        angle: node.angle + side * interpolateNumber(...angles, progress),
+        length: interpolateNumber(middleLength, endLength, (2 * progress - 1) ** 2),
         bend: side * bend,
       }));
     });

@@ -5,7 +5,7 @@ import { drawLeaves } from '../foliage/leaves';
 import { fillPath } from '../geometry/layer';
 import { addReflection, traceEllipse } from '../geometry/path';
 import { placeTemplate, TEMPLATE_LENGTH } from '../geometry/pose';
-import { createRange, interpolate } from '../geometry/sequences';
+import { createRange, interpolateNumber } from '../geometry/sequences';
 import type { PlantDrawing } from './plantDrawing';
 
 const HALF_WIDTHS = [10, 10.5, 9, 6.8, 3.8, 0];
@@ -14,7 +14,7 @@ function traceTeeth(): string {
   const spacing = TEMPLATE_LENGTH / (HALF_WIDTHS.length - 1);
   const teeth = HALF_WIDTHS.slice(0, -1).flatMap((halfWidth, index) =>
     [0, 0.5].map(fraction => ({
-      x: interpolate(halfWidth, HALF_WIDTHS[index + 1] ?? 0, fraction) - 0.8,
+      x: interpolateNumber(halfWidth, HALF_WIDTHS[index + 1] ?? 0, fraction) - 0.8,
       y: -(index + fraction) * spacing,
       angle: 70,
       length: 3,

@@ -1,5 +1,5 @@
 import { type Point, tracePolyline } from '../geometry/path';
-import { createRange, interpolate } from '../geometry/sequences';
+import { createRange, interpolateNumber } from '../geometry/sequences';
 
 /** The radii of the elliptical rim that all pots share, so that any plant fits any pot. */
 export const RIM_RADIUS_X = 34;
@@ -49,7 +49,7 @@ export function getSurfacePoint(profile: PotProfile, offset: number, depth: numb
 /** Samples densely near both ends, where the silhouette curves most. */
 function sampleEdge(start: number, end: number): number[] {
   return createRange(0, Math.PI, EDGE_SAMPLE_COUNT).map(angle =>
-    interpolate(start, end, (1 - Math.cos(angle)) / 2),
+    interpolateNumber(start, end, (1 - Math.cos(angle)) / 2),
   );
 }
 
