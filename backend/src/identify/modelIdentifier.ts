@@ -14,7 +14,6 @@ import { renderCropView, renderFullView } from './views';
 
 export const DEFAULT_HEAD_PATH = path.join(__dirname, 'speciesHead.bin');
 
-const CROP_VIEW_PATCH_COUNT = 700;
 const QUEUE_LIMITS = { maxWaitingCount: 24, retryAfterSeconds: 3 };
 const BLANK_VIEW = { width: 224, height: 224, pixels: new Uint8Array(224 * 224 * CHANNEL_COUNT) };
 
@@ -46,7 +45,7 @@ export class ModelIdentifier implements Identifier {
       if (first.isConclusive) return first.candidates;
 
       signal?.throwIfAborted();
-      const cropView = await renderCropView(photo, first.plantBounds, CROP_VIEW_PATCH_COUNT);
+      const cropView = await renderCropView(photo, first.plantBounds);
       const second = await this.classifyView({
         view: cropView,
         previousEmbeddings: [first.embedding],

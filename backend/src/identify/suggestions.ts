@@ -9,7 +9,7 @@ import {
 import type { SpeciesProbability } from './identifier';
 
 /** Chosen from cross-validated errors; see docs/identification.md. */
-export const MAX_TOXIC_PROBABILITY = 0.002;
+export const MAX_TOXIC_PROBABILITY = 0.003;
 
 /** A species offered as safe must be this many times as probable as all toxic species together. */
 export const MIN_SAFE_TO_TOXIC_RATIO = 3;

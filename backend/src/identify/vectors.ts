@@ -7,7 +7,7 @@ export function computeDotProduct(left: Float32Array, right: Float32Array): numb
 }
 
 /** Adds `factor × source` to `target` in place. */
-export function addScaledVector(target: Float32Array, source: Float32Array, factor: number): void {
+function addScaledVector(target: Float32Array, source: Float32Array, factor: number): void {
   for (let index = 0; index < target.length; index++) {
     target[index] = (target[index] ?? 0) + (source[index] ?? 0) * factor;
   }

@@ -4,6 +4,7 @@ import { readRgbImage, type RgbImage } from '../models/rgbImage';
 import { PATCH_SIZE } from './backbone/transformerGraph';
 
 const FULL_VIEW_PATCH_COUNT = 256;
+const CROP_VIEW_PATCH_COUNT = 700;
 const MAX_ASPECT_RATIO = 2;
 
 /** Returns resize options for about `patchCount` whole patches in the shape of the source. */
@@ -24,12 +25,8 @@ export function renderFullView(photo: Photo): Promise<RgbImage> {
 }
 
 /** The plant alone at higher resolution, mirrored so that its errors differ from the full view's. */
-export function renderCropView(
-  photo: Photo,
-  plantBounds: Bounds,
-  patchCount: number,
-): Promise<RgbImage> {
+export function renderCropView(photo: Photo, plantBounds: Bounds): Promise<RgbImage> {
   const region = convertToRegion(plantBounds, photo);
-  const size = getViewSize(region, patchCount);
+  const size = getViewSize(region, CROP_VIEW_PATCH_COUNT);
   return decodePhoto(photo, image => readRgbImage(image.extract(region).resize(size).flop()));
 }

@@ -17,11 +17,6 @@ interface ModelFileOptions extends DownloadOptions {
   directory: string;
 }
 
-/** A missing or damaged model file. The message tells the operator what to do. */
-export class ModelFileError extends Error {
-  override readonly name = 'ModelFileError';
-}
-
 export async function computeFileSha256(filePath: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(filePath), hash);
@@ -54,13 +49,13 @@ export async function ensureModelFile(
   const filePath = path.resolve(directory, model.fileName);
   if (!existsSync(filePath)) {
     await installModelFile(model, filePath, downloadOptions).catch((cause: Error) => {
-      throw new ModelFileError(
+      throw new Error(
         `Could not download ${model.url} (${cause.message}). Save that file as ${filePath} and restart.`,
         { cause },
       );
     });
   } else if ((await computeFileSha256(filePath)) !== model.sha256) {
-    throw new ModelFileError(
+    throw new Error(
       `${filePath} does not have the SHA-256 checksum ${model.sha256}. Delete it and restart to download it again.`,
     );
   }

@@ -14,9 +14,6 @@ import { computeFileSha256 } from '../../../backend/src/models/modelFile';
 import { computeFingerprint, FINGERPRINT_LENGTH } from './duplicates';
 import type { LabeledPhoto } from './labeledPhotos';
 
-/** Fewer patches than the server's crop view has, which halves the time to embed it. */
-const CROP_VIEW_PATCH_COUNT = 400;
-
 export interface EmbeddedPhoto extends LabeledPhoto {
   fullEmbedding: Float32Array;
   cropEmbedding: Float32Array;
@@ -37,7 +34,7 @@ export async function createPhotoEmbedder(options: EmbedderOptions) {
   async function writeEmbeddings(photoPath: string, cachePath: string): Promise<void> {
     const photo = await inspectPhoto(await readFile(photoPath));
     const full = await extractViewFeatures(backbone, await renderFullView(photo));
-    const cropView = await renderCropView(photo, full.plantBounds, CROP_VIEW_PATCH_COUNT);
+    const cropView = await renderCropView(photo, full.plantBounds);
     const crop = await extractViewFeatures(backbone, cropView);
     const fingerprint = await computeFingerprint(photo);
     const values = Float32Array.of(...full.embedding, ...crop.embedding, ...fingerprint);

@@ -90,7 +90,7 @@ export function printMetrics(outcomes: Outcome[]): void {
     ]);
   console.table(Object.fromEntries(rows));
 
-  // `MAX_TOXIC_PROBABILITY` must stay below the lowest of these.
+  // `MAX_TOXIC_PROBABILITY` must stay below the lowest of these whose photo is labeled correctly.
   const lowestProbabilities = selectPlants(outcomes, 'toxic')
     .filter(({ suggestions }) => suggestions[0]?.petSafe === 'safe')
     .map(({ toxicProbability }) => toxicProbability.toFixed(4))

@@ -22,7 +22,7 @@ const MIN_RELEVANT_PROBABILITY = 1e-5;
 /** A photo whose label is less probable than this is probably mislabeled, and counts less. */
 const LABEL_NOISE_PROBABILITY = 0.001;
 
-export interface CalibrationSample {
+interface CalibrationSample {
   features: Float32Array[];
   /** 1 for each correct species and 0 for the others. */
   targets: Float32Array;

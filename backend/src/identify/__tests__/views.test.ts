@@ -19,7 +19,7 @@ function computeMeanDifference({ pixels }, other) {
 
 describe.each([
   ['the full view', renderFullView],
-  ['the crop view', photo => renderCropView(photo, OFF_CENTER_BOUNDS, 100)],
+  ['the crop view', photo => renderCropView(photo, OFF_CENTER_BOUNDS)],
 ])('%s', (_name, renderView) => {
   it.each(ROTATED_OR_MIRRORED_ORIENTATIONS)('applies EXIF orientation %i', async orientation => {
     const picture = await drawPicture('monstera');
