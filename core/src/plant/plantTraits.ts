@@ -12,7 +12,6 @@ export const PLANT_TYPES = [
 export type PlantType = (typeof PLANT_TYPES)[number];
 
 export const LIGHT_LEVELS = ['low', 'medium', 'bright_indirect', 'direct'] as const;
-export type LightLevel = (typeof LIGHT_LEVELS)[number];
 
 export const WATERING_LEVELS = ['low', 'medium', 'high'] as const;
 export type WateringLevel = (typeof WATERING_LEVELS)[number];

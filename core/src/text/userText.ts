@@ -10,7 +10,7 @@ const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 const INVISIBLE_TEXT = /^[\uFE0F\s\u200B-\u200F\u2060]*$/;
 
 /** Returns trimmed, well-formed NFC text without control characters. */
-export function normalizeUserText(text: string): string {
+function normalizeUserText(text: string): string {
   const normalized = text
     .replace(CONTROL_CHARACTERS, '')
     .replace(SURROGATES, match => (match.length === 2 ? match : '\uFFFD'))

@@ -8,7 +8,7 @@ export { loadAppData, reloadRecords } from './loadAppData';
 export { selectIsMediaStored } from './media.slice';
 export { deleteMedia, storeMedia } from './media.thunks';
 export * from './records.selectors';
-export { recordsLoaded, recordsWritten } from './records.slice';
+export { recordsWritten } from './records.slice';
 export { rootReducer } from './rootReducer';
 export type { AppDispatch, AppThunk, RootState, ThunkContext } from './types';
 export { updateDeviceSettings } from './updateDeviceSettings';

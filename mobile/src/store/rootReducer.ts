@@ -5,7 +5,10 @@ import { deviceSettingsSlice } from './deviceSettings.slice';
 import { mediaSlice } from './media.slice';
 import { recordsSlice } from './records.slice';
 
-/** Features augment this interface and inject their slices, so the store imports no feature. */
+/**
+ * Features augment this interface and inject their slices, so the store imports no feature.
+ * @public
+ */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface FeatureSlices {}
 

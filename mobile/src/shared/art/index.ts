@@ -1,7 +1,6 @@
 export { PlantArt } from './PlantArt';
-export { ILLUSTRATION_IDS, type IllustrationId } from './plants/illustrations';
-export { DEFAULT_POT_ID, POT_IDS, type PotId } from './pots/pots';
-export { SHELF_PLANK_HEIGHT } from './scenery/plank';
+export { ILLUSTRATION_IDS } from './plants/illustrations';
+export { DEFAULT_POT_ID, POT_IDS } from './pots/pots';
 export { ShelfPlank } from './ShelfPlank';
 export { suggestIllustrationId } from './suggestIllustrationId';
 export { SunsillLogo } from './SunsillLogo';

@@ -6,7 +6,7 @@ import { type Accent, createTint, radius, spacing, useColors } from '../theme';
 const LEFT_EDGE = { x: 0, y: 0 };
 const RIGHT_EDGE = { x: 1, y: 0 };
 
-export function GradientFill({ from, to }: { from: string; to: string }) {
+function GradientFill({ from, to }: { from: string; to: string }) {
   return (
     <LinearGradient colors={[from, to]} start={LEFT_EDGE} end={RIGHT_EDGE} style={styles.fill} />
   );
