@@ -1,4 +1,4 @@
-import { CARE_ACTIONS, getLocalTimeOfDay } from '@sunsill/core';
+import { CARE_ACTIONS } from '@sunsill/core';
 import labels from '@sunsill/mobile/src/i18n/locales/en/reminders.json';
 import type { Reminder, ReminderAction } from '@sunsill/mobile/src/platform/ReminderScheduler';
 import { type ReactNode, useSyncExternalStore } from 'react';
@@ -18,7 +18,7 @@ function pressReminder(reminder: Reminder, action: ReminderAction) {
 }
 
 function ReminderCard({ reminder, children }: { reminder: Reminder; children: ReactNode }) {
-  const timeOfDay = getLocalTimeOfDay(reminder.fireAt, fakeClock.getTimeZone());
+  const timeOfDay = new Date(reminder.fireAt).toTimeString().slice(0, 5);
   return (
     <article aria-label={reminder.title}>
       <small>
