@@ -182,3 +182,15 @@ test('leaving with unsaved changes asks first', async ({ app }) => {
   await expect(app.getByRole('button', 'Edit plant')).toBeVisible();
   expect(await readPlantRows(app)).toMatchObject([{ nickname: 'Spider Plant' }]);
 });
+
+test('a name typed key by key is kept whole', async ({ app }) => {
+  await app.launch({ edits: [putPlant()] });
+  await app.openTab('Shelf');
+  await app.pressButton('Monty');
+  await app.pressButton('Edit plant');
+
+  await app.fillField('Name', '');
+  await app.getByRole('textbox', 'Name').pressSequentially('Sir Leafy');
+
+  await expect(app.getByRole('textbox', 'Name')).toHaveValue('Sir Leafy');
+});

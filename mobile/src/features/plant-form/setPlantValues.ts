@@ -3,10 +3,17 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import type { PlantFormValues } from './plantForm.schema';
 
-type FormMethods = Pick<UseFormReturn<PlantFormValues>, 'setValue' | 'trigger'>;
+type FormMethods = Pick<UseFormReturn<PlantFormValues>, 'getValues' | 'setValue' | 'trigger'>;
 
-export function setPlantValues({ setValue, trigger }: FormMethods, plant: PlantDraft): void {
-  setValue('plant', plant, { shouldDirty: true });
+/** Sets only the changed fields, so that a keystroke does not re-render the whole form. */
+export function setPlantValues(
+  { getValues, setValue, trigger }: FormMethods,
+  plant: PlantDraft,
+): void {
+  const fields = Object.keys(plant) as (keyof PlantDraft)[];
+  for (const field of fields.filter(name => plant[name] !== getValues(`plant.${name}`))) {
+    setValue(`plant.${field}`, plant[field], { shouldDirty: true });
+  }
   // `shouldValidate` would run the resolver once for each of the plant's fields.
   void trigger('plant.nickname');
 }

@@ -61,7 +61,10 @@ export function PlantForm({
   useEffect(() => {
     if (!profile) return;
     const plant = changeSpecies(getValues('plant'), profile, SUGGESTION_SOURCES);
-    setPlantValues({ setValue, trigger }, { ...plant, photoFileName: photoFileName ?? null });
+    setPlantValues(
+      { getValues, setValue, trigger },
+      { ...plant, photoFileName: photoFileName ?? null },
+    );
   }, [getValues, photoFileName, profile, setValue, trigger]);
 
   const saveButton = (

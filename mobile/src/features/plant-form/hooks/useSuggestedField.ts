@@ -13,7 +13,12 @@ import { SUGGESTION_SOURCES } from '../suggestionSources';
 /** A form field that follows the species until the user overrides it. */
 export function useSuggestedField<Field extends SuggestedField>(field: Field) {
   const form = useFormContext<PlantFormValues>();
-  const plant = useWatch({ control: form.control, name: 'plant' });
+  const plant = useWatch({
+    control: form.control,
+    name: 'plant',
+    // No other field depends on the nickname, so they skip its keystrokes.
+    compute: values => ({ ...values, nickname: field === 'nickname' ? values.nickname : '' }),
+  });
   const suggestedValue = getSuggestedValues(plant, SUGGESTION_SOURCES)[field];
 
   function setValue(value: SuggestedValues[Field]) {
