@@ -1,7 +1,8 @@
 import { putGroup, putMembership, putPlant, putSchedule } from '../support/editBuilders';
 import { expect, test } from './support/fixtures';
 
-const createRooms = () => ['Kitchen', 'Hall', 'Study'].map((name, index) => putGroup('room', name, index));
+const createRooms = () =>
+  ['Kitchen', 'Hall', 'Study'].map((name, index) => putGroup('room', name, index));
 
 async function openGroups(app) {
   await app.openTab('Settings');
@@ -69,7 +70,9 @@ test('deleting a collection warns about its schedules and keeps its plants', asy
   const collection = putGroup('collection', 'Cacti');
   const plant = putPlant({ nickname: 'Spike' });
   const schedule = putSchedule({ scopeKind: 'collection', scopeId: collection.id });
-  await app.launch({ edits: [collection, plant, putMembership(plant.id, collection.id), schedule] });
+  await app.launch({
+    edits: [collection, plant, putMembership(plant.id, collection.id), schedule],
+  });
   await openGroups(app);
 
   await app.selectOption('Collections');
