@@ -27,20 +27,29 @@ export async function writeMediaFile(
   await fileStore.moveFile(temporaryUri, fileName);
 }
 
-export async function listStoredMedia(fileStore: FileStore): Promise<string[]> {
-  const fileNames = await fileStore.listFileNames();
+function omitThumbnails(fileNames: string[]): string[] {
   return fileNames.filter(fileName => !fileName.startsWith(THUMBNAIL_PREFIX));
 }
 
-/** Also lists an image of which only the thumbnail exists, as after an interrupted write. */
-export async function listUnreferencedMedia({
+export async function listStoredMedia(fileStore: FileStore): Promise<string[]> {
+  return omitThumbnails(await fileStore.listFileNames());
+}
+
+/** `unreferenced` includes an image of which only the thumbnail exists, as after a failed write. */
+export async function scanMediaDirectory({
   database,
   fileStore,
-}: Pick<Services, 'database' | 'fileStore'>): Promise<string[]> {
+}: Pick<Services, 'database' | 'fileStore'>): Promise<{
+  stored: string[];
+  unreferenced: string[];
+}> {
   const referenced = new Set(await readReferencedMedia(database));
   const fileNames = await fileStore.listFileNames();
   const imageNames = new Set(fileNames.map(fileName => fileName.replace(THUMBNAIL_PREFIX, '')));
-  return [...imageNames].filter(fileName => !referenced.has(fileName));
+  return {
+    stored: omitThumbnails(fileNames),
+    unreferenced: [...imageNames].filter(fileName => !referenced.has(fileName)),
+  };
 }
 
 /** Never rejects: a file that remains is unreferenced and is deleted at the next launch. */

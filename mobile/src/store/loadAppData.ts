@@ -2,7 +2,7 @@ import type { TaggedRecord } from '@sunsill/core';
 
 import { readRecentCareEvents } from '../data/careEvents.repository';
 import { readDeviceSettings } from '../data/deviceSettings.repository';
-import { listStoredMedia, listUnreferencedMedia } from '../data/media.repository';
+import { scanMediaDirectory } from '../data/media.repository';
 import { migrateDatabase } from '../data/migrations/migrateDatabase';
 import { readRecords } from '../data/records.repository';
 import type { Database } from '../platform/Database';
@@ -22,8 +22,9 @@ async function readTaggedRecords(database: Database, kind: CachedKind): Promise<
 /** Indexes the media directory and deletes unreferenced files, such as abandoned draft photos. */
 function loadMedia(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
-    dispatch(mediaStored(await listStoredMedia(context.fileStore)));
-    await dispatch(deleteMedia(await listUnreferencedMedia(context)));
+    const { stored, unreferenced } = await scanMediaDirectory(context);
+    dispatch(mediaStored(stored));
+    await dispatch(deleteMedia(unreferenced));
   };
 }
 
