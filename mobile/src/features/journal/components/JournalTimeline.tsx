@@ -27,7 +27,7 @@ interface JournalTimelineProps {
 
 export function JournalTimeline({ ref, plantId, children }: JournalTimelineProps) {
   const { t } = useTranslation('journal');
-  const padding = useContentPadding({ hasFloatingButton: true });
+  const padding = useContentPadding();
   const { entries, hasFailed, loadNextPage } = useJournalEntries(plantId);
   const listRef = useRef<FlashListRef<JournalEntry>>(null);
 

@@ -20,12 +20,8 @@ export function useContentPadding({ hasFloatingButton = false } = {}) {
   };
 }
 
-type ScrollContentProps = ComponentProps<typeof KeyboardAwareScrollView> & {
-  hasFloatingButton?: boolean;
-};
-
-export function ScrollContent({ hasFloatingButton, ...props }: ScrollContentProps) {
-  const padding = useContentPadding({ hasFloatingButton });
+export function ScrollContent(props: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const padding = useContentPadding();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
